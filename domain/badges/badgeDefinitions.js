@@ -1,0 +1,17 @@
+const BADGE_DEFINITIONS = [
+    { code: 'first-win', title: 'First win', rule: 'Win a duel.' },
+    {
+        code: 'under-80',
+        title: 'Under 80%',
+        rule: 'Finish a For Time workout in under 80% of the cap.',
+    },
+    { code: 'night', title: 'Night shift', rule: 'Post a score between 22:00 and 04:00.' },
+    { code: 'five-wins', title: 'Five wins', rule: 'Win five duels.' },
+    {
+        code: 'giant-slayer',
+        title: 'Giant-slayer',
+        rule: 'Win against a host who has more wins than you.',
+    },
+];
+
+export default BADGE_DEFINITIONS;
