@@ -28,11 +28,9 @@ export default function suggestMovements(text, limit = DEFAULT_LIMIT) {
             aliasWords.some((words) => hasTypedPrefix(words) || hasTypedWords(words)),
     ];
     const matches = new Set(matchers.flatMap((matcher) => SEARCH_INDEX.filter(matcher)));
-    return [...matches]
-        .slice(0, limit)
-        .map(({ movement }) => ({
-            name: movement.name,
-            unit: movement.unit,
-            loads: getLoadPair(movement.standardKg),
-        }));
+    return [...matches].slice(0, limit).map(({ movement }) => ({
+        name: movement.name,
+        unit: movement.unit,
+        loads: getLoadPair(movement.standardKg),
+    }));
 }

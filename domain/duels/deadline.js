@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import formatCount from '../text/formatCount.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units.js';
 
 /** Adds elapsed hours, not calendar days, so the deadline is independent of any time zone. */
 export function computeDeadline(now, deadlineHours) {
@@ -18,4 +18,8 @@ export function formatTimeLeft(deadline, now) {
     if (remainingMs >= 2 * DAY_MS) return formatCount(Math.round(remainingMs / DAY_MS), 'day');
     if (remainingMs >= 2 * HOUR_MS) return `${Math.round(remainingMs / HOUR_MS)} h`;
     return `${Math.max(1, Math.floor(remainingMs / MINUTE_MS))} min`;
+}
+
+export function canFinishByDeadline(duel, startAt) {
+    return startAt + duel.workout.durationSec * SECOND_MS <= duel.deadline;
 }

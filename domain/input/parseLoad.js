@@ -13,8 +13,14 @@ export default function parseLoad(text, defaultUnit = 'kg') {
     const match = normalizeNumericText(text).match(LOAD_PATTERN);
     if (!match) return null;
 
-    const [, amountText, kilogramSuffix, poundSuffix] = match;
-    const amount = Number(amountText.replace(',', '.'));
-    const isPounds = Boolean(poundSuffix) || (!kilogramSuffix && defaultUnit === 'lb');
+    const amount = Number(match[1].replace(',', '.'));
+    const isPounds = (detectLoadUnit(text) ?? defaultUnit) === 'lb';
     return isPounds ? Math.round(amount * KG_PER_LB * 1000) / 1000 : amount;
+}
+
+/** Returns the unit typed in a load, 'kg' or 'lb', or null when there is none. */
+export function detectLoadUnit(text) {
+    const [, , kilogramSuffix, poundSuffix] = normalizeNumericText(text).match(LOAD_PATTERN) ?? [];
+    if (kilogramSuffix) return 'kg';
+    return poundSuffix ? 'lb' : null;
 }

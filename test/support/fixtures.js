@@ -1,3 +1,4 @@
+import { IRON_TUESDAY } from '../../dev/sampleData/sampleWorkouts.js';
 import getSortKey from '../../domain/scores/getSortKey.js';
 import { DAY_MS } from '../../domain/time/units.js';
 import countTotalReps from '../../domain/workouts/countTotalReps.js';
@@ -9,16 +10,7 @@ import workoutSchema from '../../domain/workouts/workoutSchema.js';
 /** Builds a 12-minute AMRAP of 45 reps a round. */
 export function buildAmrapWorkout(overrides = {}) {
     return workoutSchema.parse({
-        title: 'Iron Tuesday',
-        format: 'AMRAP',
-        durationSec: 720,
-        emphasis: 'cardio',
-        equipment: ['kettlebell'],
-        lines: [
-            { name: 'Kettlebell swings', quantity: 15, unit: 'reps', loadKg: 24, altLoadKg: 16 },
-            { name: 'Burpees', quantity: 10, unit: 'reps' },
-            { name: 'Run', quantity: 200, unit: 'm' },
-        ],
+        ...IRON_TUESDAY,
         ...overrides,
     });
 }

@@ -1,0 +1,20 @@
+import buildLeaderboardRows from '../scores/buildLeaderboardRows.js';
+
+export const PREVIEW_ROW_COUNT = 10;
+
+/** A board is everything public about a duel: `{ duel, rows, participantCount, scoreCount }`. */
+export function buildBoard({ duel, participants, scores }) {
+    const rows = buildLeaderboardRows({ duel, participants, scores });
+    const scoreCount = rows.filter(({ rank }) => rank !== null).length;
+    return { duel, rows, participantCount: rows.length, scoreCount };
+}
+
+/** Keeps the first `rowCount` rows and the row of `profileId`. The counts still cover every row. */
+export function trimBoard(board, rowCount, profileId) {
+    const rows = board.rows.filter((row, index) => index < rowCount || row.profileId === profileId);
+    return { ...board, rows };
+}
+
+export function findRow(board, profileId) {
+    return board?.rows.find((row) => row.profileId === profileId) ?? null;
+}

@@ -1,0 +1,34 @@
+import normalizeNumericText from './normalizeNumericText.js';
+import parseDuration from './parseDuration.js';
+import parseQuantity, { detectQuantityUnit } from './parseQuantity.js';
+
+const DURATION_MARKER = /:|min/;
+const DASH = / ?[-\u2010-\u2015\u2212] ?/;
+const LIST_SEPARATOR = / ?[,/] ?| (?=\d)/;
+
+function splitScheme(text) {
+    if (DASH.test(text)) return text.split(DASH);
+    // Two items would be ambiguous: "1,5" is a decimal and "20/15" is two athletes' amounts.
+    const items = text.split(LIST_SEPARATOR);
+    return items.length >= 3 ? items : [text];
+}
+
+/**
+ * Parses "15", "400 m", "1:30" or "21-15-9" into `{ quantity, quantities, unit }`; returns null when
+ * it is unreadable. A unit in `text` overrides `defaultUnit`.
+ */
+export default function parseLineAmount(text, defaultUnit) {
+    const normalized = normalizeNumericText(text);
+    if (DURATION_MARKER.test(normalized)) {
+        const quantity = parseDuration(normalized);
+        return quantity === null ? null : { quantity, quantities: null, unit: 'sec' };
+    }
+
+    const quantities = splitScheme(normalized).map((item) => parseQuantity(item));
+    if (quantities.includes(null)) return null;
+    return {
+        quantity: quantities.find((quantity) => quantity > 0) ?? 0,
+        quantities: quantities.length > 1 ? quantities : null,
+        unit: detectQuantityUnit(normalized) ?? defaultUnit,
+    };
+}
