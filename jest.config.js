@@ -19,7 +19,7 @@ const TRANSPILED_PACKAGES = [
 const sharedConfig = {
     transform,
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
-    modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|functions/lib|dev/server/lib)/'],
+    modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|functions/lib)/'],
 };
 
 function createNodeProject(name) {

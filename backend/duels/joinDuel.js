@@ -1,0 +1,22 @@
+import { serverTimestamp } from 'firebase/firestore';
+import { MAX_PARTICIPANT_COUNT } from '../../domain/limits';
+import commitOnline from '../firestore/commitOnline';
+import { getDuelRef } from '../firestore/database';
+
+const DENIED_MESSAGE = `This duel has ended or has reached its limit of ${MAX_PARTICIPANT_COUNT} athletes.`;
+
+/** Adds `profile` to the duel. Joining again changes nothing. */
+export default function joinDuel(shareCode, profile) {
+    const participantRef = getDuelRef(shareCode, 'participants', profile.id);
+    return commitOnline(async (transaction) => {
+        if ((await transaction.get(participantRef)).exists()) return;
+        transaction.set(participantRef, {
+            profileId: profile.id,
+            name: profile.displayName,
+            joinedAt: serverTimestamp(),
+            active: true,
+            badges: [],
+            finalRank: null,
+        });
+    }, DENIED_MESSAGE);
+}
