@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+
+/** Shows `error` if there is one, otherwise `hint`. */
+export default function FieldMessage({ error, hint }) {
+    if (!error && !hint) return null;
+    return (
+        <AppText
+            variant="caption"
+            color={error ? 'danger' : 'textSecondary'}
+            role={error ? 'alert' : undefined}
+            style={styles.message}
+        >
+            {error ?? hint}
+        </AppText>
+    );
+}
+
+const styles = StyleSheet.create({
+    message: { paddingHorizontal: 4 },
+});

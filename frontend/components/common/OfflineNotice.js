@@ -1,0 +1,14 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { reconnect } from '../../../backend/data';
+import Notice from './Notice';
+
+export default function OfflineNotice({ message }) {
+    return (
+        <Notice
+            tone="warning"
+            icon={WifiOff}
+            message={message}
+            actions={[{ label: 'Try again', onPress: reconnect }]}
+        />
+    );
+}

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const ReducedMotionContext = createContext(false);
+
+export default ReducedMotionContext;
