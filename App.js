@@ -1,0 +1,64 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashScreen from './frontend/components/common/CrashScreen';
+import DialogHost from './frontend/components/common/DialogHost';
+import ToastHost from './frontend/components/common/ToastHost';
+import useIdlePreload from './frontend/hooks/useIdlePreload';
+import useReducedMotionSetting from './frontend/hooks/useReducedMotionSetting';
+import { ServicesContext } from './frontend/hooks/useServices';
+import AppNavigator from './frontend/navigation/AppNavigator';
+import KeyboardProvider from './frontend/platform/KeyboardProvider';
+import useAppFonts from './frontend/platform/useAppFonts';
+import { watchNetwork } from './frontend/stores/networkStore';
+import { syncStoresWithStorage } from './frontend/stores/persistence/persistedStores';
+import { useProfile, useSessionStatus, watchSession } from './frontend/stores/sessionStore';
+import AccountSync from './frontend/sync/AccountSync';
+import ReducedMotionContext from './frontend/theme/ReducedMotionContext';
+
+SplashScreen.preventAutoHideAsync();
+
+function AppContent({ children }) {
+    const areFontsReady = useAppFonts();
+    const sessionStatus = useSessionStatus();
+    const profile = useProfile();
+    if (!areFontsReady || sessionStatus === 'restoring') return null;
+    return (
+        <>
+            <StatusBar style="dark" />
+            <AppNavigator onReady={SplashScreen.hide} />
+            {profile && <AccountSync key={profile.id} profile={profile} />}
+            {children}
+            <ToastHost />
+            <DialogHost />
+        </>
+    );
+}
+
+/**
+ * The entry calls initializeBackend, then renders App with `services`: the `linkOrigin` of shared
+ * links, an optional `notifier`, and an optional `SignInAccessory` component for the sign-in screens.
+ */
+export default function App({ services, children }) {
+    const isMotionReduced = useReducedMotionSetting();
+    useEffect(() => watchSession(), []);
+    useEffect(() => watchNetwork(), []);
+    useEffect(() => syncStoresWithStorage(), []);
+    useIdlePreload();
+
+    return (
+        <ServicesContext value={services}>
+            <ReducedMotionContext value={isMotionReduced}>
+                <SafeAreaProvider>
+                    <KeyboardProvider>
+                        <ErrorBoundary FallbackComponent={CrashScreen} onError={SplashScreen.hide}>
+                            <AppContent>{children}</AppContent>
+                        </ErrorBoundary>
+                    </KeyboardProvider>
+                </SafeAreaProvider>
+            </ReducedMotionContext>
+        </ServicesContext>
+    );
+}

@@ -1,0 +1,20 @@
+import { validateEmail } from '../../../domain/profiles/credentials';
+import FormField from '../common/FormField';
+
+const RULES = { validate: (text) => validateEmail(text) ?? true };
+
+export default function EmailField(fieldProps) {
+    return (
+        <FormField
+            name="email"
+            label="Email"
+            rules={RULES}
+            inputMode="email"
+            autoComplete="email"
+            textContentType="username"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...fieldProps}
+        />
+    );
+}

@@ -1,0 +1,6 @@
+import useServices from '../../hooks/useServices';
+
+export default function SignInAccessorySlot() {
+    const { SignInAccessory } = useServices();
+    return SignInAccessory ? <SignInAccessory /> : null;
+}

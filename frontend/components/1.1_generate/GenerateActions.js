@@ -1,0 +1,52 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { View } from 'react-native';
+import useCreateDuel from '../../hooks/useCreateDuel';
+import useOpenInEditor from '../../hooks/useOpenInEditor';
+import { useIsOnline } from '../../stores/networkStore';
+import layout from '../../theme/layout';
+import CreateDuelButton from '../1.2_editor/CreateDuelButton';
+import ActionBar from '../common/ActionBar';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+
+export default function GenerateActions({ workout, generation }) {
+    const isOnline = useIsOnline();
+    const openInEditor = useOpenInEditor();
+    const creation = useCreateDuel('generatedWorkout');
+    const onlineLabel = workout ? 'Regenerate' : 'Generate workout';
+    const generateButton = {
+        label: isOnline ? onlineLabel : 'Needs connection',
+        disabled: !isOnline || !generation.hasQuota,
+        isBusy: generation.isBusy,
+        onPress: generation.run,
+    };
+
+    return (
+        <ActionBar>
+            <Notice tone="danger" message={generation.errorMessage ?? creation.errorMessage} />
+            {workout ? (
+                <>
+                    <View style={layout.row}>
+                        <Button {...generateButton} tone="tonal" style={layout.fill} />
+                        <Button
+                            label="Edit"
+                            tone="tonal"
+                            style={layout.fill}
+                            onPress={() => openInEditor(workout)}
+                        />
+                    </View>
+                    <CreateDuelButton
+                        isBusy={creation.isBusy || generation.isBusy}
+                        onPress={() => creation.run(workout)}
+                    />
+                </>
+            ) : (
+                <Button {...generateButton} icon={Sparkles} />
+            )}
+            <AppText variant="caption" color="textSecondary" align="center">
+                {generation.quotaMessage}
+            </AppText>
+        </ActionBar>
+    );
+}

@@ -1,0 +1,63 @@
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { watchScoreDetails } from '../../../backend/data';
+import useSubscription from '../../hooks/useSubscription';
+import layout from '../../theme/layout';
+import { RANKING_ROW_HEIGHT } from '../2_duel/RankingRow';
+import sheetAppearance from '../common/sheetAppearance';
+import MovingRow from './MovingRow';
+import StandingsHeader from './StandingsHeader';
+
+const LARGE_TEXT_ROW_HEIGHT = 72;
+
+export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeight }) {
+    const { shareCode, workout } = board.duel;
+    const { data: scoreDetails } = useSubscription(watchScoreDetails, ownRow && { shareCode });
+    const detailsByProfileId = useMemo(
+        () => new Map(scoreDetails?.map((details) => [details.profileId, details])),
+        [scoreDetails],
+    );
+    const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+    const rowHeight =
+        useWindowDimensions().fontScale > 1.3 ? LARGE_TEXT_ROW_HEIGHT : RANKING_ROW_HEIGHT;
+
+    const renderRow = ({ item: row, index }) => (
+        <MovingRow
+            row={row}
+            index={index}
+            height={rowHeight}
+            workout={workout}
+            details={detailsByProfileId.get(row.profileId)}
+            isOwn={row === ownRow}
+        />
+    );
+    return (
+        <BottomSheet
+            {...sheetAppearance}
+            snapPoints={snapPoints}
+            enableDynamicSizing={false}
+            animateOnMount={false}
+        >
+            <StandingsHeader board={board} ownRow={ownRow} isOffline={isOffline} />
+            <BottomSheetFlatList
+                testID="standings"
+                tabIndex={0}
+                data={board.rows}
+                renderItem={renderRow}
+                getItemLayout={(_, index) => ({
+                    length: rowHeight,
+                    offset: rowHeight * index,
+                    index,
+                })}
+                initialNumToRender={12}
+                windowSize={5}
+                contentContainerStyle={StyleSheet.flatten([layout.column, styles.list])}
+            />
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { paddingBottom: 12 },
+});

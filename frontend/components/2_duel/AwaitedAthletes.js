@@ -1,0 +1,27 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import buildNudgeMessage, { formatNameList } from '../../../domain/duels/buildNudgeMessage';
+import formatCount from '../../../domain/text/formatCount';
+import useServices from '../../hooks/useServices';
+import shareMessage from '../../platform/shareMessage';
+import Notice from '../common/Notice';
+
+export default function AwaitedAthletes({ board, ownRow, now }) {
+    const { linkOrigin } = useServices();
+    const { duel, rows, participantCount } = board;
+    const awaitedNames = rows.filter((row) => !row.score && row !== ownRow).map(({ name }) => name);
+    const missingCount = duel.expectedAthletes - participantCount;
+    const sentences = [
+        awaitedNames.length > 0 && `Waiting for ${formatNameList(awaitedNames)}.`,
+        missingCount > 0 &&
+            `${formatCount(missingCount, 'more athlete is', 'more athletes are')} expected.`,
+    ];
+    const nudgeGroup = () =>
+        shareMessage(buildNudgeMessage({ duel, awaitedNames, linkOrigin, now }));
+    return (
+        <Notice
+            icon={Hourglass}
+            message={sentences.filter(Boolean).join(' ')}
+            actions={[{ label: 'Nudge the group', onPress: nudgeGroup }]}
+        />
+    );
+}

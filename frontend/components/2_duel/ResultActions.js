@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import buildResultMessage from '../../../domain/duels/buildResultMessage';
+import useOpenInEditor from '../../hooks/useOpenInEditor';
+import useServices from '../../hooks/useServices';
+import shareMessage from '../../platform/shareMessage';
+import { useProfile } from '../../stores/sessionStore';
+import { getServerNow } from '../../stores/timeSource';
+import layout from '../../theme/layout';
+import Button from '../common/Button';
+
+export default function ResultActions({ board }) {
+    const { linkOrigin } = useServices();
+    const profile = useProfile();
+    const openInEditor = useOpenInEditor();
+    const shareResult = () => shareMessage(buildResultMessage(board, linkOrigin, getServerNow()));
+    return (
+        <View style={layout.row}>
+            <Button label="Share result" tone="tonal" style={layout.fill} onPress={shareResult} />
+            {profile && (
+                <Button
+                    label="Rematch"
+                    style={layout.fill}
+                    onPress={() => openInEditor(board.duel.workout)}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import formatLoad from '../../../domain/workouts/formatLoad';
+import formatQuantity from '../../../domain/workouts/formatQuantity';
+import { useProfile } from '../../stores/sessionStore';
+import layout from '../../theme/layout';
+import ClockText, { LINE_HEIGHT_RATIO } from './ClockText';
+
+// The average glyph width of the text font, as a fraction of its size.
+const GLYPH_WIDTH = 0.56;
+const MIN_FONT_SIZE = 12;
+export const MAX_ROW_HEIGHT = 32;
+
+/** This round's movements, one to a row, in the largest type that fits `width` and `height`. */
+export default function RoundLines({ workout, lines, width, height, scale }) {
+    const { loadUnit } = useProfile();
+    const quantities = lines.map(formatQuantity);
+    const names = lines.map((line) =>
+        [line.name, formatLoad(workout, line, loadUnit)].filter(Boolean).join(' · '),
+    );
+    const measureLongest = (labels) =>
+        (Math.max(0, ...labels.map(({ length }) => length)) + 0.5) * GLYPH_WIDTH;
+
+    const rowHeight = height / lines.length;
+    const sizeForWidth = Math.max(
+        width / (measureLongest(quantities) + measureLongest(names)),
+        MIN_FONT_SIZE,
+    );
+    const size = Math.min(21 * scale, rowHeight / LINE_HEIGHT_RATIO, sizeForWidth);
+    return (
+        <View style={{ paddingHorizontal: 8 * scale }}>
+            {lines.map((line, index) => (
+                <View key={line.order} style={[layout.row, { height: rowHeight }]}>
+                    <ClockText
+                        variant="strong"
+                        size={size}
+                        color="clockFigure"
+                        style={{ minWidth: measureLongest(quantities) * size }}
+                    >
+                        {quantities[index]}
+                    </ClockText>
+                    <ClockText
+                        size={size}
+                        numberOfLines={1}
+                        ellipsizeMode="middle"
+                        style={layout.fill}
+                    >
+                        {names[index]}
+                    </ClockText>
+                </View>
+            ))}
+        </View>
+    );
+}

@@ -1,0 +1,47 @@
+import { ActivityIndicator } from 'react-native';
+import signOut from '../../../backend/auth/signOut';
+import { deleteAccount } from '../../../backend/callables';
+import useAsyncAction from '../../hooks/useAsyncAction';
+import { requestConfirmation } from '../../stores/dialogStore';
+import { useOutboxStore } from '../../stores/persistence/persistedStores';
+import { colors } from '../../theme/tokens';
+import Notice from '../common/Notice';
+import SettingRow from '../common/SettingRow';
+
+const PENDING_SCORE_WARNING = {
+    title: 'A score is still pending',
+    message:
+        'It stays on this device and goes out when you next sign in here. That may be too late for its duel.',
+    confirmLabel: 'Sign out anyway',
+    tone: 'danger',
+};
+const DELETION_WARNING = {
+    title: 'Delete your account?',
+    message:
+        'This removes your sign-in, name, scores, notes, badges and history, and every duel you host, for everyone in it. It can’t be undone.',
+    confirmLabel: 'Delete everything',
+    tone: 'danger',
+};
+
+async function confirmAndSignOut() {
+    const hasPendingScore = Object.values(useOutboxStore.getState().entries).some(
+        ({ state }) => state === 'pending',
+    );
+    if (!hasPendingScore || (await requestConfirmation(PENDING_SCORE_WARNING))) await signOut();
+}
+
+export default function AccountActions() {
+    // The session store signs out when the server marks the profile as being deleted.
+    const deletion = useAsyncAction(async () => {
+        if (await requestConfirmation(DELETION_WARNING)) await deleteAccount();
+    });
+    return (
+        <>
+            <SettingRow label="Sign out" onPress={confirmAndSignOut} />
+            <Notice tone="danger" message={deletion.errorMessage} />
+            <SettingRow label="Delete account" color="danger" isLast onPress={deletion.run}>
+                {deletion.isBusy && <ActivityIndicator color={colors.danger} aria-hidden />}
+            </SettingRow>
+        </>
+    );
+}

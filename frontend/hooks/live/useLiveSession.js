@@ -1,0 +1,31 @@
+import { getEffectiveStatus } from '../../../domain/duels/duelStatus';
+import { hasHostTimedOut } from '../../../domain/live/hostTimeout';
+import useNow from '../useNow';
+import useServerOffset from './useServerOffset';
+import useSessionMembers from './useSessionMembers';
+
+/** Returns the duel's `status` for a participant, who can also see that a lobby was abandoned. */
+export default function useLiveSession(board) {
+    const { duel } = board;
+    const now = useNow();
+    const sessionId = duel.status === 'live' ? duel.liveSessionId : null;
+    const serverOffsetMs = useServerOffset(sessionId !== null);
+    const membership = useSessionMembers(board, sessionId);
+
+    // A wrong device clock or this device's own lost connection must not be blamed on the host.
+    const canJudgeHost =
+        serverOffsetMs !== null && membership.hostHeartbeat !== undefined && !membership.isOffline;
+    const isHostLost = canJudgeHost && hasHostTimedOut(duel, membership.hostHeartbeat, now);
+    const effectiveStatus = getEffectiveStatus(duel, now);
+    const status = effectiveStatus === 'live' && isHostLost ? 'open' : effectiveStatus;
+    const isLive = status === 'live';
+    return {
+        ...membership,
+        now,
+        status,
+        isLive,
+        isHostLost,
+        serverOffsetMs,
+        hasStarted: isLive && duel.liveStartAt !== null,
+    };
+}

@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent } from 'react';
+import { leaveLobby, watchHeartbeats, writeHeartbeat, writePresence } from '../../../backend/data';
+import {
+    findDisconnectedIds,
+    HEARTBEAT_INTERVAL_MS,
+    isHeartbeatStale,
+    listMembers,
+} from '../../../domain/live/lobby';
+import useSubscription from '../useSubscription';
+
+// The rules refuse these writes once the session is over, which the duel's listener reports.
+const ignoreRefusal = () => {};
+
+/**
+ * Keeps the athlete in the lobby while it waits, and returns its members. Only the host reads every
+ * heartbeat, so reads grow linearly with the lobby. Guests do so only while the host is silent.
+ */
+export default function useLobbyPresence({ board, session, profileId, isReady }) {
+    const { shareCode, liveSessionId: sessionId, hostId } = board.duel;
+    const { now, hostHeartbeat, presence } = session;
+    const isHost = profileId === hostId;
+    const isWaiting = session.isLive && !session.hasStarted;
+    const isMonitoring =
+        isWaiting &&
+        (isHost ||
+            (hostHeartbeat?.sessionId === sessionId && isHeartbeatStale(hostHeartbeat, now)));
+
+    const { data: heartbeats, isOffline } = useSubscription(
+        watchHeartbeats,
+        isMonitoring ? { shareCode, sessionId } : null,
+    );
+    const disconnectedIds =
+        heartbeats && !isOffline
+            ? findDisconnectedIds(heartbeats, now).filter((id) => id !== profileId)
+            : null;
+    const reportedIdsJson = JSON.stringify((isHost && disconnectedIds) || []);
+
+    useEffect(() => {
+        if (!isWaiting) return undefined;
+        const sendHeartbeat = () =>
+            writeHeartbeat({ shareCode, sessionId, profileId }, JSON.parse(reportedIdsJson)).catch(
+                ignoreRefusal,
+            );
+        sendHeartbeat();
+        const interval = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
+        return () => clearInterval(interval);
+    }, [isWaiting, shareCode, sessionId, profileId, reportedIdsJson]);
+
+    useEffect(() => {
+        if (isWaiting)
+            writePresence({ shareCode, sessionId, profileId }, { ready: isReady }).catch(
+                ignoreRefusal,
+            );
+    }, [isWaiting, shareCode, sessionId, profileId, isReady]);
+
+    const leaveIfWaiting = useEffectEvent(() => {
+        if (isWaiting) leaveLobby({ shareCode, profileId }).catch(ignoreRefusal);
+    });
+    useEffect(() => () => leaveIfWaiting(), []);
+
+    return presence && disconnectedIds
+        ? listMembers({ rows: board.rows, presence, disconnectedIds })
+        : session.members;
+}

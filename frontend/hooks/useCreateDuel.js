@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { nanoid } from 'nanoid/non-secure';
+import { createDuel } from '../../backend/callables';
+import { hashText } from '../../domain/profiles/profileIds';
+import { useDraftStore } from '../stores/persistence/persistedStores';
+import useAsyncAction from './useAsyncAction';
+
+/** Creates a duel from a workout and opens it. `draftKey` names the draft that this consumes. */
+export default function useCreateDuel(draftKey) {
+    const navigation = useNavigation();
+    return useAsyncAction(async (workout) => {
+        useDraftStore.setState(({ requestNonce }) => ({ requestNonce: requestNonce ?? nanoid() }));
+        const { requestNonce, duelSettings } = useDraftStore.getState();
+        const request = { workout, ...duelSettings };
+        // A retry after a lost response has the same id, unless the request was edited in between.
+        const requestId = hashText(requestNonce + JSON.stringify(request));
+
+        const { shareCode } = await createDuel({ ...request, requestId });
+        navigation.reset({
+            index: 1,
+            routes: [{ name: 'Root' }, { name: 'Duel', params: { shareCode } }],
+        });
+        useDraftStore.setState({
+            requestNonce: null,
+            duelSettings: useDraftStore.getInitialState().duelSettings,
+            [draftKey]: null,
+        });
+    });
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { createSoloAttempt, GET_SET_MS } from '../../domain/clock/attemptTransitions';
+import { canFinishByDeadline, formatTimeLeft } from '../../domain/duels/deadline';
+import formatDurationWithUnits from '../../domain/time/formatDurationWithUnits';
+import { prepareSounds } from '../platform/sounds';
+import { saveAttempt } from '../stores/attemptStore';
+import { requestConfirmation } from '../stores/dialogStore';
+import { getServerNow, getSteadyNow } from '../stores/timeSource';
+
+async function confirmStart(duel) {
+    const now = getServerNow();
+    if (canFinishByDeadline(duel, now + GET_SET_MS)) return true;
+    return requestConfirmation({
+        title: 'The deadline is close',
+        message: `This duel closes in ${formatTimeLeft(duel.deadline, now)}, and the clock runs for up to ${formatDurationWithUnits(duel.workout.durationSec)}. A late score isn’t ranked.`,
+        confirmLabel: 'Start anyway',
+    });
+}
+
+export default function useStartSoloAttempt(duel) {
+    const navigation = useNavigation();
+    return async () => {
+        prepareSounds();
+        if (!(await confirmStart(duel))) return;
+        saveAttempt(createSoloAttempt(duel, getSteadyNow()));
+        navigation.navigate('Timer', { shareCode: duel.shareCode });
+    };
+}

@@ -1,0 +1,44 @@
+import { getStateFromPath } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+import { DUEL_PATHS, STACK_PATHS, TAB_PATHS } from '../../domain/appPaths';
+import parseShareCode from '../../domain/input/parseShareCode';
+
+// The screen that Back leads to when a URL opens one of these directly.
+const PARENT_SCREENS = {
+    Leaderboard: 'Duel',
+    LiveLobby: 'Duel',
+    Timer: 'Duel',
+    ScoreEntry: 'Duel',
+    Classics: 'WorkoutEditor',
+    ResetPassword: 'SignIn',
+};
+
+const parse = { shareCode: (text) => parseShareCode(text) ?? text };
+
+const config = {
+    initialRouteName: 'Root',
+    screens: {
+        Root: { screens: TAB_PATHS },
+        ...STACK_PATHS,
+        ...Object.fromEntries(
+            Object.entries(DUEL_PATHS).map(([name, path]) => [name, { path, parse }]),
+        ),
+    },
+};
+
+function getStateWithParent(path, options) {
+    // No screen takes a query, and chat apps append their own tracking parameters.
+    const state = getStateFromPath(path.split(/[?#]/)[0], options);
+    const [rootRoute, route] = state?.routes ?? [];
+    const parentName = PARENT_SCREENS[route?.name];
+    if (!parentName) return state;
+    return { index: 2, routes: [rootRoute, { name: parentName, params: route.params }, route] };
+}
+
+export default function createLinkingOptions(linkOrigin) {
+    return {
+        prefixes: [Linking.createURL('/'), linkOrigin],
+        config,
+        getStateFromPath: getStateWithParent,
+    };
+}

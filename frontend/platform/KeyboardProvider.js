@@ -1,0 +1,1 @@
+export { KeyboardProvider as default } from 'react-native-keyboard-controller';

@@ -1,0 +1,2 @@
+/** The phone app's files are installed with it. */
+export default function cacheAppFiles() {}

@@ -1,0 +1,19 @@
+import { useDuelCacheStore } from './persistence/persistedStores';
+
+// Firestore's cache is memory-only on a phone, so joined duels are saved here for offline starts.
+
+/** Returns `{ board, ownDetails, paceRival }` for a joined, active duel, or undefined. */
+export const useCachedDuel = (shareCode) => useDuelCacheStore((state) => state.duels[shareCode]);
+
+export function cacheDuel(shareCode, cachedDuel) {
+    useDuelCacheStore.setState(({ duels }) => ({ duels: { ...duels, [shareCode]: cachedDuel } }));
+}
+
+export function setActiveShareCodes(activeShareCodes) {
+    useDuelCacheStore.setState(({ duels }) => ({
+        activeShareCodes,
+        duels: Object.fromEntries(
+            Object.entries(duels).filter(([shareCode]) => activeShareCodes.includes(shareCode)),
+        ),
+    }));
+}

@@ -1,0 +1,3 @@
+export default function omitKey(record, omittedKey) {
+    return Object.fromEntries(Object.entries(record).filter(([key]) => key !== omittedKey));
+}

@@ -1,0 +1,59 @@
+import { nanoid } from 'nanoid/non-secure';
+import { deliverScore } from '../../backend/data';
+import { createOutboxEntry } from '../../domain/scores/outboxEntry';
+import omitKey from './omitKey';
+import { useOutboxStore } from './persistence/persistedStores';
+import { getServerNow } from './timeSource';
+
+const inFlightShareCodes = new Set();
+
+/** Returns the athlete's score for `shareCode` that is not on the server, or null. */
+export function useUndeliveredEntry(shareCode) {
+    const entry = useOutboxStore((state) => state.entries[shareCode]);
+    return entry && entry.state !== 'delivered' ? entry : null;
+}
+
+function saveEntry(entry) {
+    return useOutboxStore.setState(({ entries }) => ({
+        entries: { ...entries, [entry.shareCode]: entry },
+    }));
+}
+
+/** Queues `submission` to replace `knownScore`, and resolves once it is saved on the device. */
+export async function enqueueScore(submission, knownScore) {
+    const previousEntry = useOutboxStore.getState().entries[submission.shareCode];
+    await saveEntry(
+        createOutboxEntry({ ...submission, submissionId: nanoid() }, knownScore, previousEntry),
+    );
+}
+
+export function removeOutboxEntry(shareCode) {
+    useOutboxStore.setState(({ entries }) => ({ entries: omitKey(entries, shareCode) }));
+}
+
+/** A delivered entry is kept while its duel is active, because an edit may have to replace it. */
+export function pruneDeliveredEntries(activeShareCodes) {
+    Object.values(useOutboxStore.getState().entries)
+        .filter(
+            ({ shareCode, state }) =>
+                state === 'delivered' && !activeShareCodes.includes(shareCode),
+        )
+        .forEach(({ shareCode }) => removeOutboxEntry(shareCode));
+}
+
+async function deliverEntry(entry) {
+    const { shareCode, submissionId } = entry;
+    inFlightShareCodes.add(shareCode);
+    const state = await deliverScore(entry, getServerNow()).catch(() => 'pending');
+    inFlightShareCodes.delete(shareCode);
+
+    // The entry may have been edited, or its account signed out, during the request.
+    const isCurrent = useOutboxStore.getState().entries[shareCode]?.submissionId === submissionId;
+    if (isCurrent && state !== 'pending') saveEntry({ ...entry, state });
+}
+
+export function deliverPendingEntries() {
+    Object.values(useOutboxStore.getState().entries)
+        .filter(({ shareCode, state }) => state === 'pending' && !inFlightShareCodes.has(shareCode))
+        .forEach(deliverEntry);
+}

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { watchScoreDetails } from '../../backend/data';
+import { findPaceRival } from '../../domain/clock/paceRival';
+import { trimBoard } from '../../domain/duels/board';
+import { useLiveBoard } from '../hooks/useBoard';
+import useSubscription from '../hooks/useSubscription';
+import { cacheDuel } from '../stores/duelCacheStore';
+
+const CACHED_ROW_COUNT = 30;
+
+/** Keeps the saved copy of one joined duel current. */
+export default function JoinedDuelSync({ shareCode, profileId }) {
+    const { board } = useLiveBoard(shareCode);
+    const { data: scoreDetails } = useSubscription(watchScoreDetails, { shareCode });
+
+    useEffect(() => {
+        if (!board || !scoreDetails) return;
+        cacheDuel(shareCode, {
+            board: trimBoard(board, CACHED_ROW_COUNT, profileId),
+            ownDetails: scoreDetails.find((details) => details.profileId === profileId) ?? null,
+            paceRival: findPaceRival(board.rows, scoreDetails, profileId),
+        });
+    }, [board, scoreDetails, shareCode, profileId]);
+
+    return null;
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { watchBadgeAwards } from '../../backend/data';
+import BADGE_DEFINITIONS from '../../domain/badges/badgeDefinitions';
+import { MINUTE_MS } from '../../domain/time/units';
+import BadgeDisc from '../components/common/BadgeDisc';
+import useSubscription from '../hooks/useSubscription';
+import { useSeenStore } from '../stores/persistence/persistedStores';
+import { getServerNow } from '../stores/timeSource';
+import { showToast } from '../stores/toastStore';
+
+// On a device's first sync, older awards were presumably seen elsewhere.
+const FIRST_SYNC_WINDOW_MS = 10 * MINUTE_MS;
+
+function announceNewAwards(awards) {
+    const seenAt = useSeenStore.getState().badgesSeenAt ?? getServerNow() - FIRST_SYNC_WINDOW_MS;
+    const newAwards = awards.filter(({ awardedAt }) => awardedAt > seenAt);
+    useSeenStore.setState({
+        badgesSeenAt: Math.max(seenAt, ...newAwards.map(({ awardedAt }) => awardedAt)),
+    });
+
+    for (const { code, title, rule } of BADGE_DEFINITIONS) {
+        if (newAwards.some(({ badgeCode }) => badgeCode === code)) {
+            showToast({
+                title: `New badge: ${title}`,
+                message: rule,
+                leading: <BadgeDisc badgeCode={code} size={44} />,
+            });
+        }
+    }
+}
+
+export default function useBadgeAnnouncements(profileId) {
+    const { data: awards } = useSubscription(watchBadgeAwards, { profileId });
+    useEffect(() => {
+        if (awards) announceNewAwards(awards);
+    }, [awards]);
+}
