@@ -1,14 +1,17 @@
 import { build } from 'esbuild';
 import { readFile, rm } from 'node:fs/promises';
-import path from 'node:path';
+import { resolveFromRoot } from './paths.js';
 
-/** Bundles `packageDirectory`/index.js into lib/. The package's own dependencies stay external. */
-export default async function bundleFunctions(packageDirectory) {
-    const manifest = JSON.parse(await readFile(path.join(packageDirectory, 'package.json')));
-    const outputDirectory = path.join(packageDirectory, 'lib');
+// Bundled CommonJS packages call require() for the external ones.
+const REQUIRE_SHIM =
+    "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);";
+
+/** Bundles a server entry. The dependencies in functions/package.json stay external. */
+export default async function bundleFunctions(entryPath, outputDirectory) {
+    const manifest = JSON.parse(await readFile(resolveFromRoot('functions/package.json')));
     await rm(outputDirectory, { recursive: true, force: true });
     await build({
-        entryPoints: [path.join(packageDirectory, 'index.js')],
+        entryPoints: [entryPath],
         outdir: outputDirectory,
         external: Object.keys(manifest.dependencies),
         bundle: true,
@@ -21,6 +24,7 @@ export default async function bundleFunctions(packageDirectory) {
         mainFields: ['module', 'main'],
         loader: { '.js': 'jsx' },
         jsx: 'automatic',
+        banner: { js: REQUIRE_SHIM },
         logLevel: 'warning',
     });
 }

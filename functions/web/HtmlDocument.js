@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../frontend/theme/tokens.js';
+import { PAGE_ID } from '../../frontend/components/2_duel/prerenderIds.js';
+import { FAVICON_PATH, SERVICE_WORKER_PATH } from '../../domain/appPaths.js';
+
+// The prerendered page covers the app, which stays hidden until it can take over.
+const BASE_CSS = `html,body{height:100%;margin:0}body{display:flex;flex-direction:column;overflow:hidden}
+main{position:relative;flex:1}#root,#${PAGE_ID}{position:absolute;inset:0;display:flex}
+#${PAGE_ID}+#root{visibility:hidden}
+noscript{padding:8px;text-align:center;font:14px system-ui;color:${colors.warning};background:${colors.warningTint}}`;
+
+/** React escapes every value here. Only the build's own CSS is inserted as markup. */
+export default function HtmlDocument({
+    manifest,
+    title,
+    head,
+    prerendered,
+    placeholder,
+    children,
+}) {
+    // A cascade layer ranks these rules below the app's own copy, whatever the order of the two.
+    const css = `${BASE_CSS}${manifest.fontCss}@layer{${StyleSheet.getSheet().textContent}}`;
+    return (
+        <html lang="en">
+            <head>
+                <meta charSet="utf-8" />
+                <meta
+                    name="viewport"
+                    content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+                />
+                <title>{title}</title>
+                {head}
+                <link rel="icon" href={FAVICON_PATH} />
+                <meta name="robots" content="noindex" />
+                <meta name="service-worker" content={SERVICE_WORKER_PATH} />
+                <style dangerouslySetInnerHTML={{ __html: css }} />
+            </head>
+            <body>
+                <main>
+                    {prerendered && <div id={PAGE_ID}>{prerendered}</div>}
+                    <div id="root">{placeholder}</div>
+                </main>
+                <noscript>Turn on JavaScript to join a duel and run the clock.</noscript>
+                {children}
+                {manifest.scriptUrls.map((url) => (
+                    <script key={url} src={url} defer />
+                ))}
+            </body>
+        </html>
+    );
+}

@@ -1,0 +1,67 @@
+import { LRUCache } from 'lru-cache';
+import { buildBoard, PREVIEW_ROW_COUNT, trimBoard } from '../../domain/duels/board.js';
+import { database, getDuelRef, readSnapshot } from '../database.js';
+import readDuel from '../duels/readDuel.js';
+import countDocuments from '../firestore/countDocuments.js';
+
+export const TOP_ROWS_TTL_MS = 5000;
+// One more than is shown, to tell whether the last row won a tie.
+const READ_ROW_COUNT = PREVIEW_ROW_COUNT + 1;
+
+/** Returns the documents that match `query`, and those with the same ids in `joinedCollection`. */
+async function readJoined(query, joinedCollection) {
+    const { docs } = await query.get();
+    const joinedDocs =
+        docs.length > 0
+            ? await database.getAll(...docs.map(({ id }) => joinedCollection.doc(id)))
+            : [];
+    return [docs.map(readSnapshot), joinedDocs.map(readSnapshot).filter(Boolean)];
+}
+
+async function readTopDocuments({ id, status }) {
+    const duelRef = getDuelRef(id);
+    if (status === 'closed') {
+        const query = duelRef
+            .collection('participants')
+            .where('finalRank', '>=', 1)
+            .orderBy('finalRank')
+            .limit(READ_ROW_COUNT);
+        const [participants, scores] = await readJoined(query, duelRef.collection('scores'));
+        return { participants, scores };
+    }
+    const query = duelRef
+        .collection('scores')
+        .orderBy('sortKey')
+        .orderBy('submittedAt')
+        .limit(READ_ROW_COUNT);
+    const [scores, participants] = await readJoined(query, duelRef.collection('participants'));
+    return { participants, scores };
+}
+
+// Concurrent views of one duel share a single fetch.
+const topRowsCache = new LRUCache({
+    max: 1000,
+    ttl: TOP_ROWS_TTL_MS,
+    fetchMethod: (key, staleValue, { context: duel }) =>
+        Promise.all([
+            readTopDocuments(duel),
+            countDocuments(getDuelRef(duel.id).collection('participants')),
+            countDocuments(getDuelRef(duel.id).collection('scores')),
+        ]),
+});
+
+/** Returns the board with its top rows, or null. The duel is read fresh; the rows can be cached. */
+export default async function readPreviewBoard(shareCode) {
+    const duel = await readDuel(shareCode);
+    if (!duel) return null;
+
+    const [topDocuments, participantCount, scoreCount] = await topRowsCache.fetch(
+        `${duel.id}:${duel.status}`,
+        { context: duel },
+    );
+    return {
+        ...trimBoard(buildBoard({ duel, ...topDocuments }), PREVIEW_ROW_COUNT),
+        participantCount,
+        scoreCount,
+    };
+}
