@@ -1,25 +1,40 @@
 import { execa } from 'execa';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import bundleFunctions from '../../scripts/bundleFunctions.js';
-import { resolveFromRoot } from '../../scripts/paths.js';
+import { resolveFromRoot, ROOT_DIRECTORY } from '../../scripts/paths.js';
 import { PROJECT_ID } from '../projectSettings.js';
-import { inboxUrl, ports } from './environment.js';
+import { inboxUrl, LOOPBACK_HOST, ports } from './environment.js';
 import findFirebaseCli from './findFirebaseCli.js';
 import { registerCleanup, superviseProcess } from './lifecycle.js';
+import waitForLine from './waitForLine.js';
 
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
 
 export const runDirectory = resolveFromRoot('.cache', `run-${ports.app}`);
 export const webBuildDirectory = path.join(runDirectory, 'web');
+const functionsDirectory = path.join(runDirectory, 'functions');
+
+/** Packages the dev server entry with the production manifest and dependencies. */
+async function buildFunctionsPackage() {
+    const resolveInPackage = (name) => path.join(functionsDirectory, name);
+    await rm(functionsDirectory, { recursive: true, force: true });
+    await bundleFunctions(resolveFromRoot('dev/server/index.js'), resolveInPackage('lib'));
+    await copyFile(resolveFromRoot('functions/package.json'), resolveInPackage('package.json'));
+    await symlink(
+        resolveFromRoot('functions/node_modules'),
+        resolveInPackage('node_modules'),
+        'junction',
+    );
+}
 
 // The CLI only loads rules from below its config file, so the copy with ports goes in the root.
 async function writeEmulatorConfig(host) {
     const config = JSON.parse(await readFile(resolveFromRoot('test/firebase.json')));
     for (const name of EMULATOR_NAMES) config.emulators[name] = { host, port: ports[name] };
     config.emulators.firestore.websocketPort = ports.firestoreWebsocket;
+    config.functions.source = path.relative(ROOT_DIRECTORY, functionsDirectory);
 
     const configPath = resolveFromRoot(`.emulators-${ports.app}.json`);
     await writeFile(configPath, JSON.stringify(config));
@@ -27,19 +42,12 @@ async function writeEmulatorConfig(host) {
     return configPath;
 }
 
-function waitForLine(stream, text) {
-    return new Promise((resolve) => {
-        createInterface({ input: stream }).on('line', (line) => line.includes(text) && resolve());
-    });
-}
-
 /** Starts the Auth, Firestore and Functions emulators on `host`, and resolves when they are ready. */
-export default async function startEmulators({ host, linkOrigin }) {
+export default async function startEmulators({ host, publicHost }) {
     const [cli, configPath] = await Promise.all([
         findFirebaseCli(),
         writeEmulatorConfig(host),
-        bundleFunctions(resolveFromRoot('dev/server')),
-        mkdir(runDirectory, { recursive: true }),
+        buildFunctionsPackage(),
     ]);
 
     const subprocess = execa(
@@ -61,7 +69,9 @@ export default async function startEmulators({ host, linkOrigin }) {
                 FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
                 FUNCTIONS_DISCOVERY_TIMEOUT: '120',
                 CHALKOFF_INBOX_URL: inboxUrl,
-                CHALKOFF_LINK_ORIGIN: linkOrigin,
+                CHALKOFF_BACKEND_ORIGINS: [...new Set([publicHost, LOOPBACK_HOST, 'localhost'])]
+                    .map((name) => `http://${name}:*`)
+                    .join(' '),
                 CHALKOFF_WEB_DIRECTORY: webBuildDirectory,
             },
         },

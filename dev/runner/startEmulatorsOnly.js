@@ -1,10 +1,11 @@
 import checkPrerequisites from './checkPrerequisites.js';
-import { LOOPBACK_HOST } from './environment.js';
+import getHosts from './getHosts.js';
 import { runWithCleanup } from './lifecycle.js';
 import startBackend from './startBackend.js';
 
 runWithCleanup(async () => {
-    await checkPrerequisites(LOOPBACK_HOST);
-    await startBackend();
+    const hosts = getHosts();
+    await checkPrerequisites(hosts.host);
+    await startBackend(hosts);
     console.log('The emulators are ready, with no data. Ctrl-C stops them.');
 });

@@ -1,0 +1,3 @@
+import createAppConfig from '../scripts/createAppConfig.cjs';
+
+export default createAppConfig('../assets');

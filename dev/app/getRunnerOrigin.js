@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+export default function getRunnerOrigin() {
+    return `http://${Constants.expoConfig.hostUri}`;
+}

@@ -1,0 +1,3 @@
+export default function getRunnerOrigin() {
+    return window.location.origin;
+}

@@ -1,0 +1,4 @@
+import runWithSampleData from './runWithSampleData.js';
+import startMetro from './startMetro.js';
+
+runWithSampleData(startMetro);

@@ -1,0 +1,4 @@
+import runWithSampleData from './runWithSampleData.js';
+import startPreviewServer from './startPreviewServer.js';
+
+runWithSampleData(startPreviewServer);

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { appUrl } from './dev/runner/environment.js';
+import chromiumOptions from './scripts/chromiumOptions.js';
+
+export default defineConfig({
+    projects: ['e2e', 'gallery', 'release'].map((name) => ({ name, testDir: `test/${name}` })),
+    fullyParallel: true,
+    workers: 3,
+    retries: 0,
+    timeout: 150000,
+    expect: { timeout: 30000 },
+    reporter: 'list',
+    use: {
+        baseURL: appUrl,
+        launchOptions: chromiumOptions,
+        viewport: { width: 390, height: 844 },
+        actionTimeout: 30000,
+        serviceWorkers: 'block',
+        screenshot: 'only-on-failure',
+    },
+});
