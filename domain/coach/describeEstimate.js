@@ -1,6 +1,8 @@
+import { MAX_DURATION_MIN } from '../limits.js';
 import formatCount from '../text/formatCount.js';
 import formatInteger from '../text/formatInteger.js';
 import { AMRAP } from '../workouts/constants.js';
+import countTotalReps from '../workouts/countTotalReps.js';
 import getRepsPerRound from '../workouts/repsPerRound.js';
 import predictResult from './predictResult.js';
 
@@ -20,7 +22,10 @@ function formatRange(value, maxValue = Infinity) {
 
 function describeAmrap(workout, { totalReps }) {
     const roundCount = totalReps / getRepsPerRound(workout);
-    if (roundCount < 1) return 'does not finish one round';
+    if (totalReps === 0) return 'completes no rep in this time';
+    if (roundCount * (1 + RANGE_MARGIN) < 1) {
+        return `gets ${formatRange(totalReps)} reps, short of one round`;
+    }
     const isCountedInReps = roundCount < MIN_ROUNDS_SHOWN || roundCount === totalReps;
     return isCountedInReps
         ? `gets ${formatRange(totalReps)} reps`
@@ -35,10 +40,10 @@ function describeFinish({ durationSec }, { timeSec }) {
 }
 
 function describeCappedResult(workout, { totalReps }) {
-    const uncapped = predictResult({ ...workout, durationSec: Infinity });
-    const progress = `${formatInteger(totalReps)} of ${formatCount(uncapped.totalReps, 'rep')}`;
-    const minutes = formatInteger(Math.ceil(uncapped.timeSec / 60));
-    return `gets ${progress} by the cap and needs about ${minutes} min to finish`;
+    const { timeSec } = predictResult({ ...workout, durationSec: MAX_DURATION_MIN * 60 });
+    const progress = `${formatInteger(totalReps)} of ${formatCount(countTotalReps(workout), 'rep')}`;
+    const duration = timeSec ? `about ${Math.ceil(timeSec / 60)}` : `more than ${MAX_DURATION_MIN}`;
+    return `gets ${progress} by the cap and needs ${duration} min to finish`;
 }
 
 function describeResult(workout, result) {

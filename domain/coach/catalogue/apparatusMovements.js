@@ -152,7 +152,7 @@ const apparatusMovements = [
     ...defineMovements(BOX, [
         {
             name: 'Box jumps',
-            aliases: ['BJ'],
+            aliases: ['BJ', 'Box jumps/step-ups'],
             paceSec: 2.3,
             roles: ['gymnastics', 'drill'],
             frequency: 8,
@@ -179,7 +179,12 @@ const apparatusMovements = [
         },
         {
             name: 'Burpee box jump-overs',
-            aliases: ['BBJO', 'Burpee box jumps', 'Box-facing burpee box jump-overs'],
+            aliases: [
+                'BBJO',
+                'Burpee box jumps',
+                'Box-facing burpee box jump-overs',
+                'Burpee box get-overs',
+            ],
             family: 'burpee',
             patterns: ['burpee', 'jump', 'push'],
             paceSec: 5.2,
@@ -258,7 +263,7 @@ const apparatusMovements = [
     ...defineMovements({ equipment: ['GHD'], range: [10, 30], maxTotal: 150 }, [
         {
             name: 'GHD sit-ups',
-            aliases: ['GHD', 'GHDSU'],
+            aliases: ['GHD', 'GHDSU', 'Glute-ham sit-ups'],
             patterns: ['core'],
             skill: 'intermediate',
             paceSec: 2.2,
@@ -267,7 +272,13 @@ const apparatusMovements = [
         },
         {
             name: 'Back extensions',
-            aliases: ['Hip extensions', 'GHD hip extensions', 'GHD back extensions'],
+            aliases: [
+                'Hip extensions',
+                'GHD hip extensions',
+                'GHD back extensions',
+                'Hip and back extensions',
+                'Hip-back extensions',
+            ],
             patterns: ['hinge'],
             paceSec: 1.9,
             maxSet: 45,

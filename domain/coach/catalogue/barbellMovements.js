@@ -6,7 +6,7 @@ const LUNGE = { ...SQUAT, family: 'lunge', isAlternating: true, paceSec: 2, rang
 const PRESS = { ...BARBELL, family: 'press', patterns: ['push'] };
 const DEADLIFT = { ...BARBELL, family: 'deadlift', patterns: ['hinge'] };
 const CLEAN = { ...BARBELL, family: 'clean', patterns: ['hinge'], maxSet: 40, standardKg: 61 };
-const SNATCH = { ...CLEAN, family: 'snatch', standardKg: 43, maxTotal: 89 };
+const SNATCH = { ...CLEAN, family: 'snatch', maxSet: 50, standardKg: 43, maxTotal: 89 };
 
 const barbellMovements = [
     ...defineMovements(SQUAT, [
@@ -64,6 +64,7 @@ const barbellMovements = [
         { name: 'Back-rack lunges', oneRepMaxKg: 105, standardKg: 43 },
         {
             name: 'Overhead lunges',
+
             patterns: ['squat', 'push'],
             skill: 'intermediate',
             oneRepMaxKg: 80,
@@ -211,7 +212,13 @@ const barbellMovements = [
         },
         {
             name: 'Clean and jerks',
-            aliases: ['C&J', 'CJ', 'Power clean and jerks', 'Clean and presses'],
+            aliases: [
+                'C&J',
+                'CJ',
+                'Power clean and jerks',
+                'Clean and presses',
+                'Hang clean and jerks',
+            ],
             patterns: ['hinge', 'push'],
             paceSec: 3.6,
             oneRepMaxKg: 95,
@@ -240,6 +247,17 @@ const barbellMovements = [
             heavyKg: [52],
             maxTotal: 50,
         },
+        {
+            name: 'Bear complexes',
+            aliases: ['Bear complex'],
+            patterns: ['squat', 'hinge', 'push'],
+            paceSec: 8.5,
+            maxSet: 15,
+            oneRepMaxKg: 85,
+            standardKg: 43,
+            range: [3, 7],
+            maxTotal: 35,
+        },
     ]),
     ...defineMovements(SNATCH, [
         {
@@ -248,7 +266,7 @@ const barbellMovements = [
             paceSec: 2.4,
             oneRepMaxKg: 73,
             lightKg: [34],
-            heavyKg: [52],
+            heavyKg: [43],
             frequency: 5,
         },
         {

@@ -35,13 +35,13 @@ const bodyweightMovements = [
         },
         {
             name: 'Bar-facing burpees',
-            aliases: ['Burpees over bar', 'Burpees over barbell', 'BFB'],
+            aliases: ['Burpees over bar', 'Burpees over barbell', 'BFB', 'Bar burpees'],
             equipment: ['barbell'],
             paceSec: 4,
         },
         {
             name: 'Burpees over dumbbell',
-            aliases: ['Dumbbell-facing burpees'],
+            aliases: ['Dumbbell-facing burpees', 'Dumbbell burpees'],
             equipment: ['dumbbells'],
             paceSec: 3.5,
         },
@@ -49,7 +49,7 @@ const bodyweightMovements = [
         {
             name: 'Burpee broad jumps',
             aliases: ['BBJ'],
-            paceSec: 4.5,
+            paceSec: 4.7,
             metresPerRep: 1.8,
             roles: ['cardio'],
             range: [5, 12],
@@ -60,7 +60,9 @@ const bodyweightMovements = [
             name: 'Up-downs',
             aliases: ['Sprawls', 'Squat thrusts', 'Half burpees'],
             paceSec: 2.3,
-            range: [10, 20],
+            range: [8, 20],
+            roles: ['cardio'],
+            standard: 'An up-down is a burpee without the push-up or the jump.',
         },
     ]),
     ...defineMovements(PUSH_UP, [
@@ -69,7 +71,7 @@ const bodyweightMovements = [
             aliases: ['Press-ups'],
             paceSec: 1.3,
             maxSet: 30,
-            roles: ['gymnastics'],
+            roles: ['gymnastics', 'drill'],
             range: [8, 20],
             maxTotal: 200,
             frequency: 9,
@@ -125,7 +127,7 @@ const bodyweightMovements = [
         },
         {
             name: 'Clapping push-ups',
-            aliases: ['Plyo push-ups'],
+            aliases: ['Plyo push-ups', 'Clap push-ups'],
             skill: 'intermediate',
             paceSec: 1.7,
             maxSet: 14,
@@ -150,7 +152,14 @@ const bodyweightMovements = [
         },
         {
             name: 'Strict handstand push-ups',
-            aliases: ['SHSPU', 'Strict HSPU', 'Deficit handstand push-ups', 'Deficit HSPU'],
+            aliases: [
+                'SHSPU',
+                'Strict HSPU',
+                'Deficit handstand push-ups',
+                'Deficit HSPU',
+                'Parallette handstand push-ups',
+                'Ring handstand push-ups',
+            ],
             skill: 'elite',
             paceSec: 2.2,
             maxSet: 5.5,
@@ -226,7 +235,12 @@ const bodyweightMovements = [
         },
         {
             name: 'Pistols',
-            aliases: ['Pistol squats', 'Single-leg squats', 'One-legged squats'],
+            aliases: [
+                'Pistol squats',
+                'Single-leg squats',
+                'One-legged squats',
+                'Single-legged squats',
+            ],
             skill: 'elite',
             isAlternating: true,
             paceSec: 2.6,
@@ -237,7 +251,7 @@ const bodyweightMovements = [
     ...defineMovements(LUNGE, [
         {
             name: 'Walking lunges',
-            aliases: ['Lunges', 'Forward lunges', 'Lunge steps', 'Walking lunge steps'],
+            aliases: ['Lunges', 'Forward lunges'],
             paceSec: 1.4,
             roles: ['gymnastics', 'drill'],
             frequency: 5,
@@ -246,7 +260,7 @@ const bodyweightMovements = [
             name: 'Reverse lunges',
             aliases: ['Back lunges', 'Step-back lunges'],
             paceSec: 1.7,
-            roles: ['gymnastics'],
+            roles: ['gymnastics', 'drill'],
             frequency: 3,
         },
         {
@@ -255,7 +269,7 @@ const bodyweightMovements = [
             patterns: ['squat', 'jump'],
             paceSec: 1.3,
             maxSet: 30,
-            roles: ['gymnastics', 'strength'],
+            roles: ['gymnastics', 'drill', 'strength'],
             range: [10, 20],
             maxTotal: 120,
             frequency: 2,
@@ -292,11 +306,10 @@ const bodyweightMovements = [
             aliases: ['Arch rocks', 'Arch-ups'],
             paceSec: 1.6,
             maxSet: 40,
-            roles: ['gymnastics'],
         },
         {
             name: 'Broad jumps',
-            aliases: ['Standing long jumps'],
+            aliases: ['Standing long jumps', 'Standing broad jumps'],
             family: 'burpee',
             patterns: ['jump'],
             paceSec: 3,
@@ -324,11 +337,11 @@ const bodyweightMovements = [
             aliases: ['Jackknives', 'V-sits'],
             paceSec: 1.8,
             maxSet: 28,
-            roles: ['gymnastics', 'strength'],
+            roles: ['gymnastics', 'drill', 'strength'],
             maxTotal: 120,
             frequency: 3,
         },
-        { name: 'Tuck-ups', paceSec: 1.5, maxSet: 35, roles: ['gymnastics'] },
+        { name: 'Tuck-ups', paceSec: 1.5, maxSet: 35, roles: ['gymnastics', 'drill'] },
         {
             name: 'Hollow rocks',
             paceSec: 1.1,
@@ -417,6 +430,7 @@ const bodyweightMovements = [
             range: [10, 30],
             maxTotal: 120,
         },
+        { name: 'Rest', patterns: ['rest'], maxSet: Infinity, range: [30, 180], maxTotal: 900 },
     ]),
 ];
 

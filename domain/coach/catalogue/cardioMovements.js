@@ -6,7 +6,7 @@ const MACHINE = {
     family: 'machine',
     roles: ['cardio'],
     unit: 'cal',
-    range: [10, 30],
+    range: [8, 36],
     maxTotal: 200,
 };
 const JUMP_ROPE = { family: 'jump rope', equipment: ['jump rope'], patterns: ['jump', 'cardio'] };
@@ -23,10 +23,18 @@ const cardioMovements = [
     ...defineMovements({ ...ENDURANCE, family: 'run', unit: 'm' }, [
         {
             name: 'Run',
-            aliases: ['Running', 'Jog', 'Sprint', 'Treadmill', 'Treadmill run'],
-            paceSec: 0.225,
+            aliases: [
+                'Running',
+                'Jog',
+                'Sprint',
+                'Treadmill',
+                'Treadmill run',
+                'Assault runner',
+                'Air runner',
+            ],
+            paceSec: 0.235,
             roles: ['cardio'],
-            range: [200, 800],
+            range: [100, 800],
             maxTotal: 4000,
             frequency: 8,
         },
@@ -37,7 +45,7 @@ const cardioMovements = [
             metresPerRep: 15,
             paceSec: 5.5,
             roles: ['cardio'],
-            range: [5, 12],
+            range: [4, 12],
             frequency: 2,
             standard: 'One shuttle run is 7.5 m out and 7.5 m back.',
         },
@@ -62,7 +70,15 @@ const cardioMovements = [
         },
         {
             name: 'Bike',
-            aliases: ['Assault bike', 'Echo bike', 'Air bike', 'Bike erg', 'Cycling'],
+            aliases: [
+                'Assault bike',
+                'Echo bike',
+                'Air bike',
+                'Bike erg',
+                'Cycling',
+                'Airdyne',
+                'C2 bike',
+            ],
             equipment: ['bike'],
             paceSec: 3.1,
             metresPerRep: 31,
@@ -85,18 +101,18 @@ const cardioMovements = [
             paceSec: 0.7,
             maxSet: 110,
             roles: ['cardio'],
-            range: [20, 50],
+            range: [20, 60],
             maxTotal: 355,
             frequency: 8,
             standard: 'No double-unders yet? Do twice as many singles.',
         },
         {
             name: 'Single-unders',
-            aliases: ['SU', 'Singles', 'Jump rope', 'Skipping', 'Rope skips'],
+            aliases: ['SU', 'Singles', 'Jump rope', 'Skipping', 'Rope skips', 'Jumping rope'],
             paceSec: 0.45,
             maxSet: 300,
             roles: ['cardio'],
-            range: [50, 100],
+            range: [50, 150],
             maxTotal: 1000,
             frequency: 3,
         },
@@ -109,6 +125,7 @@ const cardioMovements = [
             range: [20, 50],
             maxTotal: 250,
         },
+        { name: 'Triple-unders', skill: 'elite', paceSec: 3, maxSet: 8, maxTotal: 75 },
     ]),
     ...defineMovements(DRILL, [
         {
@@ -116,7 +133,8 @@ const cardioMovements = [
             aliases: ['Star jumps'],
             patterns: ['cardio', 'jump'],
             paceSec: 0.85,
-            frequency: 2,
+            roles: ['cardio'],
+            range: [30, 50],
         },
         {
             name: 'Mountain climbers',
@@ -125,6 +143,7 @@ const cardioMovements = [
             maxSet: 100,
             frequency: 3,
             standard: 'Each knee is 1 mountain climber.',
+            roles: ['gymnastics', 'drill'],
         },
         {
             name: 'High knees',
@@ -141,6 +160,8 @@ const cardioMovements = [
             range: [20, 40],
             maxTotal: 300,
             frequency: 2,
+            roles: ['gymnastics', 'drill'],
+            isAlternating: true,
         },
         {
             name: 'Lateral hops',
@@ -156,6 +177,7 @@ const cardioMovements = [
             maxSet: 30,
             range: [8, 15],
             maxTotal: 90,
+            roles: ['gymnastics', 'drill'],
         },
     ]),
 ];

@@ -1,7 +1,7 @@
 import defineMovements from './defineMovements.js';
 
 const DUMBBELL = { equipment: ['dumbbells'], standardKg: 22.5, maxSet: 60 };
-const SINGLE = { ...DUMBBELL, isAlternating: true, range: [10, 20] };
+const SINGLE = { ...DUMBBELL, isAlternating: true, range: [8, 20] };
 const PAIR = { ...DUMBBELL, standard: 'The load is per dumbbell.' };
 
 const dumbbellMovements = [
@@ -20,7 +20,7 @@ const dumbbellMovements = [
         },
         {
             name: 'Dumbbell hang clean and jerks',
-            aliases: ['Dumbbell hang clean-to-overhead'],
+            aliases: ['Dumbbell hang clean-to-overhead', 'Dumbbell hang clean and presses'],
             family: 'clean',
             patterns: ['hinge', 'push'],
             paceSec: 2.4,
@@ -40,6 +40,15 @@ const dumbbellMovements = [
             lightKg: [22.5],
             maxTotal: 150,
             frequency: 3,
+        },
+        {
+            name: 'Dumbbell swings',
+            family: 'swing',
+            patterns: ['hinge'],
+            isAlternating: false,
+            paceSec: 1.7,
+            oneRepMaxKg: 68,
+            maxTotal: 150,
         },
         {
             name: 'Single-arm dumbbell thrusters',

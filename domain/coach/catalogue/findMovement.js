@@ -20,27 +20,26 @@ const QUALIFIER_GROUPS = [
         'butterfly',
         'synchro',
         'each',
+        'load',
         'per',
         'left',
         'right',
     ],
     ['walking', 'lateral', 'strict', 'single', 'one', 'two', 'double', 'dual', 'arm', 'side'],
-    ['barbell'],
+    ['barbell', 'plate', 'step'],
 ];
 
+const listWords = (name) => tokenizeName(name).filter((word) => !MEASUREMENT.test(word));
 const buildKey = (words) => [...words].sort().join(' ');
 
 const MOVEMENT_BY_KEY = new Map(
     movements.flatMap((movement) =>
-        [movement.name, ...movement.aliases].map((name) => [
-            buildKey(tokenizeName(name)),
-            movement,
-        ]),
+        [movement.name, ...movement.aliases].map((name) => [buildKey(listWords(name)), movement]),
     ),
 );
 
 function findByName(name) {
-    let words = tokenizeName(name).filter((word) => !MEASUREMENT.test(word));
+    let words = listWords(name);
     for (const qualifiers of QUALIFIER_GROUPS) {
         if (MOVEMENT_BY_KEY.has(buildKey(words))) break;
         words = words.filter((word) => !qualifiers.includes(word));

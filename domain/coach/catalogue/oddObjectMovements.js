@@ -1,6 +1,6 @@
 import defineMovements from './defineMovements.js';
 
-const BALL = { equipment: ['wall ball'], standardKg: 9, oneRepMaxKg: 45, range: [10, 20] };
+const BALL = { equipment: ['wall ball'], standardKg: 9, oneRepMaxKg: 45, range: [8, 20] };
 const SLED = { equipment: ['sled'], unit: 'm', maxSet: 60, range: [15, 50], maxTotal: 200 };
 const SANDBAG = { equipment: ['sandbag'], standardKg: 20, oneRepMaxKg: 90 };
 
@@ -8,7 +8,7 @@ const oddObjectMovements = [
     ...defineMovements(BALL, [
         {
             name: 'Wall balls',
-            aliases: ['Wall-ball shots', 'WB', 'WBS'],
+            aliases: ['Wall-ball shots', 'WB', 'WBS', 'Wall-ball throws'],
             family: 'thruster',
             patterns: ['squat', 'push'],
             paceSec: 2.1,
@@ -21,11 +21,20 @@ const oddObjectMovements = [
         },
         {
             name: 'Medicine-ball cleans',
-            aliases: ['Wall-ball cleans'],
+            aliases: ['Wall-ball cleans', 'Medicine-ball squat cleans'],
             family: 'clean',
             patterns: ['squat', 'hinge'],
             paceSec: 2.4,
             lightKg: [9],
+            frequency: 2,
+        },
+        {
+            name: 'Medicine-ball ground-to-overhead',
+            family: 'clean',
+            patterns: ['hinge', 'push'],
+            paceSec: 2.1,
+            lightKg: [9],
+            maxTotal: 150,
         },
         {
             name: 'Medicine-ball sit-ups',
@@ -36,6 +45,7 @@ const oddObjectMovements = [
             maxSet: 50,
             lightKg: [9],
             maxTotal: 150,
+            frequency: 2,
         },
         {
             name: 'Medicine-ball lunges',
@@ -46,6 +56,23 @@ const oddObjectMovements = [
             paceSec: 1.7,
             lightKg: [9],
             maxTotal: 180,
+        },
+        {
+            name: 'Medicine-ball box step-overs',
+            aliases: ['Medicine-ball box step-ups'],
+            equipment: ['wall ball', 'box'],
+            patterns: ['squat', 'jump'],
+            paceSec: 2.8,
+        },
+        {
+            name: 'Medicine-ball run',
+            aliases: ['Medicine-ball carry'],
+            patterns: ['carry'],
+            unit: 'm',
+            paceSec: 0.27,
+            maxSet: Infinity,
+            range: [100, 400],
+            maxTotal: 1600,
         },
         {
             name: 'Ball slams',

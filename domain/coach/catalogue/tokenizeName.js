@@ -1,3 +1,4 @@
+const WORD = /[^\s.,:;!?/()@#*"”_\u2010-\u2015-]+/g;
 const EXPANSIONS = new Map(
     Object.entries({
         bb: 'barbell',
@@ -31,16 +32,12 @@ const EXPANSIONS = new Map(
 function singularizeWord(word) {
     // "KBS" abbreviates the swing; it is not the plural of "KB".
     if (word === 'kbs') return word;
-    return word.replace(/(ch|sh|ss)es$/, '$1').replace(/(.[^s])s$/, '$1');
+    return word.replace(/(ch|sh|ss)es?$/, '$1').replace(/(.[^s])s$/, '$1');
 }
 
 /** Splits a movement name into lower-case singular words, with abbreviations expanded. */
 export default function tokenizeName(name) {
     const words =
-        name
-            .toLowerCase()
-            .replace(/['’]/g, '')
-            .replace(/[&+]/g, ' and ')
-            .match(/[\p{L}\p{N}]+/gu) ?? [];
+        name.toLowerCase().replace(/['’]/g, '').replace(/[&+]/g, ' and ').match(WORD) ?? [];
     return words.map(singularizeWord).flatMap((word) => (EXPANSIONS.get(word) ?? word).split(' '));
 }

@@ -28,6 +28,6 @@ function getBodyweightEffort({ paceSec, maxSet }, loadKg) {
  */
 export default function getUnitEffort(movement, loadKg) {
     return movement.oneRepMaxKg
-        ? getLiftEffort(movement, loadKg ?? movement.standardKg)
-        : getBodyweightEffort(movement, loadKg ?? 0);
+        ? getLiftEffort(movement, loadKg || movement.standardKg)
+        : getBodyweightEffort(movement, loadKg || 0);
 }

@@ -1,6 +1,6 @@
 import { AMRAP } from '../../workouts/constants.js';
 import countLineReps from '../../workouts/countLineReps.js';
-import getRoundLines from '../../workouts/getRoundLines.js';
+import listPerformedLines from '../listPerformedLines.js';
 import convertQuantity from './convertQuantity.js';
 import { convertClockToWorkSec, convertWorkToClockSec } from './endurance.js';
 import getUnitEffort from './getUnitEffort.js';
@@ -21,9 +21,7 @@ function buildSet(line) {
 
 function buildSets(workout) {
     const roundCount = workout.format === AMRAP ? 1 : (workout.rounds ?? 1);
-    return Array.from({ length: roundCount }, (_, roundIndex) => getRoundLines(workout, roundIndex))
-        .flat()
-        .map(buildSet);
+    return listPerformedLines(workout, roundCount).map(buildSet);
 }
 
 function getTransitionSec(previousMovement, movement) {

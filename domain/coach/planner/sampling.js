@@ -1,13 +1,16 @@
+import sumBy from './sumBy.js';
+
 export function pickItem(items, random) {
     return items[Math.floor(random() * items.length)];
 }
 
-/** Picks one of `items` with a probability proportional to its `weight`; undefined if empty. */
+/** Picks one of `items` with a probability proportional to its `weight`. */
 export function pickWeightedItem(items, random) {
-    let remainingWeight = random() * items.reduce((sum, { weight }) => sum + weight, 0);
+    const threshold = random() * sumBy(items, ({ weight }) => weight);
+    let cumulativeWeight = 0;
     return items.find(({ weight }) => {
-        remainingWeight -= weight;
-        return remainingWeight < 0;
+        cumulativeWeight += weight;
+        return cumulativeWeight >= threshold;
     });
 }
 

@@ -1,46 +1,67 @@
-import listEquipment from '../listEquipment.js';
-import { pickWeightedItem } from './sampling.js';
+import { pickNumber, pickWeightedItem } from './sampling.js';
+import sharesPattern from './sharesPattern.js';
+import sumBy from './sumBy.js';
 
-const MAX_EQUIPMENT_COUNT = 3;
 // A limiting pattern may come back only after this many other lines.
 const PATTERN_GAP = 3;
+// A hold takes every athlete the same time, so it may be only a small part of a race.
+const MIN_LINES_BEFORE_HOLD = 3;
+const TIME_SHARE_JITTER = [0.6, 1.4];
+// Rounding quantities down leaves part of each volume ceiling unused.
+const USABLE_VOLUME_SHARE = 0.9;
 
-const sharesPattern = (first, second) =>
-    first.movement.patterns.some((pattern) => second.movement.patterns.includes(pattern));
+const usesBox = ({ movement }) => movement.equipment.includes('box');
+const usesWallBall = ({ movement }) => movement.equipment.includes('wall ball');
 
-function canCombine(first, second) {
-    if (first.movement.family === second.movement.family) return false;
-    if (first.movement.skill !== 'basic' && second.movement.skill !== 'basic') return false;
-    // Each implement has its own loads, so one load also means one implement and no plate changes.
-    return !first.loadKg || !second.loadKg || first.loadKg === second.loadKg;
+function hasLiftConflict(first, second) {
+    if (!first.loadKg || !second.loadKg) return false;
+    if (sharesPattern(first, second)) return true;
+    // No two implements share a load, so one load means one implement and no plate changes.
+    return first.loadKg !== second.loadKg && !usesWallBall(first) && !usesWallBall(second);
 }
 
-function canAppend(selected, exercise, isLast) {
-    const { movement } = exercise;
-    // An athlete who lacks a skill still scores on the first line.
-    if (selected.length === 0) return movement.skill === 'basic' && movement.unit !== 'sec';
+function canCombine(first, second) {
     return (
-        !sharesPattern(selected[selected.length - 1], exercise) &&
-        !(isLast && sharesPattern(selected[0], exercise)) &&
-        selected.every((other) => canCombine(other, exercise)) &&
-        selected
-            .slice(-PATTERN_GAP)
-            .every((other) => other.movement.patterns[0] !== movement.patterns[0]) &&
-        listEquipment([movement, ...selected.map((other) => other.movement)]).length <=
-            MAX_EQUIPMENT_COUNT
+        first.movement.family !== second.movement.family &&
+        (first.movement.skill === 'basic' || second.movement.skill === 'basic') &&
+        !(usesBox(first) && usesBox(second)) &&
+        !hasLiftConflict(first, second)
     );
 }
 
-/** Picks one of `exercises` for each of `slots`, a list of roles; null if a slot can't be filled. */
-export default function selectExercises(exercises, slots, random) {
+function canAppend(selected, exercise) {
+    if (exercise.movement.unit === 'sec' && selected.length < MIN_LINES_BEFORE_HOLD) return false;
+    if (selected.length === 0) return true;
+    const [limitingPattern] = exercise.movement.patterns;
+    return (
+        !sharesPattern(selected[selected.length - 1], exercise) &&
+        selected.every((other) => canCombine(other, exercise)) &&
+        selected
+            .slice(-PATTERN_GAP)
+            .every(({ movement }) => movement.patterns[0] !== limitingPattern)
+    );
+}
+
+function getCapacitySec(exercises) {
+    return (
+        USABLE_VOLUME_SHARE * sumBy(exercises, ({ limits, unitSec }) => limits.maxTotal * unitSec)
+    );
+}
+
+/**
+ * Fills `slots` in order and gives each exercise a `timeShare`. Stops at `minCount` exercises, or
+ * later if it takes more to fill `workSec` within their volume ceilings.
+ */
+export default function selectExercises(slots, minCount, workSec, random) {
     const selected = [];
-    for (const roles of slots) {
-        const isLast = selected.length === slots.length - 1;
-        const candidates = exercises.filter(
-            (exercise) => roles.includes(exercise.role) && canAppend(selected, exercise, isLast),
-        );
-        if (candidates.length === 0) return null;
-        selected.push(pickWeightedItem(candidates, random));
+    for (const { candidates, timeShare } of slots) {
+        const compatible = candidates.filter(({ exercise }) => canAppend(selected, exercise));
+        if (compatible.length === 0) continue;
+        selected.push({
+            ...pickWeightedItem(compatible, random).exercise,
+            timeShare: timeShare * pickNumber(TIME_SHARE_JITTER, random),
+        });
+        if (selected.length >= minCount && getCapacitySec(selected) >= workSec) break;
     }
     return selected;
 }
