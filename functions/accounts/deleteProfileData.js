@@ -1,10 +1,18 @@
+import closeDuelIfComplete from '../closing/closeDuelIfComplete.js';
 import { database, getProfileRef, readSnapshot } from '../database.js';
+import updateIsFull from '../duels/updateIsFull.js';
 import deleteDocuments from '../firestore/deleteDocuments.js';
 import forEachDocument from '../firestore/forEachDocument.js';
 import retryOnConflict from '../firestore/retryOnConflict.js';
 import getNameRef from '../profiles/getNameRef.js';
 import deleteHostedDuel from './deleteHostedDuel.js';
 import removeParticipant from './removeParticipant.js';
+
+// The removed athlete may have held the last free place, or been the last one awaited.
+async function reevaluateDuel(shareCode, now) {
+    await updateIsFull(shareCode);
+    await closeDuelIfComplete(shareCode, now);
+}
 
 async function deleteProfile(profileRef) {
     const snapshot = await profileRef.get();
@@ -23,15 +31,18 @@ async function deleteProfile(profileRef) {
 
 /** Deletes all data of a profile marked `deleting`. Each step can be repeated after a crash. */
 export default async function deleteProfileData(profileId, now) {
-    await forEachDocument(
-        database.collection('duels').where('hostId', '==', profileId),
-        (snapshot) => deleteHostedDuel(readSnapshot(snapshot), now),
+    const profileRef = getProfileRef(profileId);
+    const hostedDuels = database.collection('duels').where('hostId', '==', profileId);
+    const participants = database
+        .collectionGroup('participants')
+        .where('profileId', '==', profileId);
+
+    await forEachDocument(hostedDuels, (snapshot) => deleteHostedDuel(readSnapshot(snapshot), now));
+    await forEachDocument(participants, ({ ref }) =>
+        removeParticipant(ref.parent.parent, profileId),
     );
-    await forEachDocument(
-        database.collectionGroup('participants').where('profileId', '==', profileId),
-        ({ ref }) => removeParticipant({ shareCode: ref.parent.parent.id, profileId, now }),
-    );
+    await forEachDocument(profileRef.collection('leftDuels'), ({ id }) => reevaluateDuel(id, now));
     await deleteDocuments(database.collection('workouts').where('ownerId', '==', profileId));
     // With no participant row left, no close can add a result or badge to the profile.
-    await retryOnConflict(() => deleteProfile(getProfileRef(profileId)));
+    await retryOnConflict(() => deleteProfile(profileRef));
 }

@@ -5,7 +5,7 @@ import {
     buildScoredEvent,
 } from '../../domain/notifications/notificationEvents.js';
 import { getDuelRef, readSnapshot } from '../database.js';
-import sendNotification from './sendNotification.js';
+import deliverEventOnce from './deliverEventOnce.js';
 
 // Chooses the recipients of each notification. Without a `notifier`, nothing is read.
 
@@ -26,7 +26,7 @@ export async function notifyJoined({ duel, profileId, notifier, now }) {
     const participant = await readParticipant(duel, profileId);
     if (participant === null) return;
     const event = buildJoinedEvent(duel, participant);
-    await sendNotification({ event, recipientIds: [duel.hostId], notifier, now });
+    await deliverEventOnce({ event, recipientIds: [duel.hostId], notifier, now });
 }
 
 export async function notifyScored({ duel, score, notifier, now }) {
@@ -35,18 +35,18 @@ export async function notifyScored({ duel, score, notifier, now }) {
     if (participant === null) return;
     const event = buildScoredEvent(duel, participant, score);
     const recipientIds = await listProfileIds(duel, 'participants', [score.profileId]);
-    await sendNotification({ event, recipientIds, notifier, now });
+    await deliverEventOnce({ event, recipientIds, notifier, now });
 }
 
 export async function notifyLobbyOpened({ duel, notifier, now }) {
     if (!notifier) return;
     const recipientIds = await listProfileIds(duel, 'participants', [duel.hostId]);
-    await sendNotification({ event: buildLobbyOpenedEvent(duel), recipientIds, notifier, now });
+    await deliverEventOnce({ event: buildLobbyOpenedEvent(duel), recipientIds, notifier, now });
 }
 
 export async function notifyDeadline({ duel, notifier, now }) {
     if (!notifier) return;
     const scoredIds = await listProfileIds(duel, 'scores');
     const recipientIds = await listProfileIds(duel, 'participants', scoredIds);
-    await sendNotification({ event: buildReminderEvent(duel, now), recipientIds, notifier, now });
+    await deliverEventOnce({ event: buildReminderEvent(duel, now), recipientIds, notifier, now });
 }

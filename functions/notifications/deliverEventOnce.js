@@ -7,7 +7,7 @@ import claimIdempotencyKey from '../firestore/claimIdempotencyKey.js';
 const CONCURRENCY = 20;
 
 /** Sends `event`, at most once, to those of `recipientIds` who accept notifications. */
-export default async function sendNotification({ event, recipientIds, notifier, now }) {
+export default async function deliverEventOnce({ event, recipientIds, notifier, now }) {
     if (recipientIds.length === 0) return;
     const snapshots = await database.getAll(...recipientIds.map(getProfileRef));
     const recipients = snapshots.map(readSnapshot).filter(canNotify);
