@@ -1,0 +1,3 @@
+export default function createIds(prefix, length) {
+    return Array.from({ length }, (_, index) => `${prefix}-${index}`);
+}
