@@ -1,6 +1,7 @@
 import { addEntries, createAthlete, createHostedDuel } from '../../dev/sampleData/createRecords.js';
 import { randomUUID } from 'node:crypto';
 import { createAmrapResult } from '../../domain/scores/scoreResult.js';
+import closeDuel from '../../functions/closing/closeDuel.js';
 import { getDuelRef, getProfileRef, readSnapshot } from '../../functions/database.js';
 import { buildAmrapWorkout } from './fixtures.js';
 
@@ -56,4 +57,14 @@ export async function readDuelDocuments(duel, collectionId) {
 
 export function updateStoredDuel(duel, fields) {
     return getDuelRef(duel.id).update(fields);
+}
+
+/** Moves the deadline of `duel` into the past, without closing it. */
+export function expireDuel(duel) {
+    return updateStoredDuel(duel, { deadline: new Date(Date.now() - 1) });
+}
+
+export async function closeAtDeadline(duel) {
+    await expireDuel(duel);
+    await closeDuel(duel.id, Date.now());
 }
