@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashScreen from './frontend/components/common/CrashScreen';
@@ -20,7 +20,7 @@ import ReducedMotionContext from './frontend/theme/ReducedMotionContext';
 
 SplashScreen.preventAutoHideAsync();
 
-function AppContent({ children }) {
+function AppContent({ hasRecovered, children }) {
     const areFontsReady = useAppFonts();
     const sessionStatus = useSessionStatus();
     const profile = useProfile();
@@ -28,7 +28,7 @@ function AppContent({ children }) {
     return (
         <>
             <StatusBar style="dark" />
-            <AppNavigator onReady={SplashScreen.hide} />
+            <AppNavigator ignoresLaunchLink={hasRecovered} onReady={SplashScreen.hide} />
             {profile && <AccountSync key={profile.id} profile={profile} />}
             {children}
             <ToastHost />
@@ -43,6 +43,7 @@ function AppContent({ children }) {
  */
 export default function App({ services, children }) {
     const isMotionReduced = useReducedMotionSetting();
+    const [hasRecovered, setHasRecovered] = useState(false);
     useEffect(() => watchSession(), []);
     useEffect(() => watchNetwork(), []);
     useEffect(() => syncStoresWithStorage(), []);
@@ -53,8 +54,12 @@ export default function App({ services, children }) {
             <ReducedMotionContext value={isMotionReduced}>
                 <SafeAreaProvider>
                     <KeyboardProvider>
-                        <ErrorBoundary FallbackComponent={CrashScreen} onError={SplashScreen.hide}>
-                            <AppContent>{children}</AppContent>
+                        <ErrorBoundary
+                            FallbackComponent={CrashScreen}
+                            onError={SplashScreen.hide}
+                            onReset={() => setHasRecovered(true)}
+                        >
+                            <AppContent hasRecovered={hasRecovered}>{children}</AppContent>
                         </ErrorBoundary>
                     </KeyboardProvider>
                 </SafeAreaProvider>

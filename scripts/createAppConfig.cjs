@@ -22,6 +22,8 @@ module.exports = function createAppConfig(assetDirectory) {
         },
         android: {
             package: APP_ID,
+            // A backup would copy the sign-in token and the outbox to another phone.
+            allowBackup: false,
             adaptiveIcon: {
                 foregroundImage: `${assetDirectory}/adaptive-icon.png`,
                 backgroundColor: CLOCK_BLACK,

@@ -11,8 +11,12 @@ export default function useResumeAttempt(attempt) {
         phase,
         label: hasEnded ? 'Log your score' : 'Back to the clock',
         resumeAttempt: () =>
-            navigation.navigate(hasEnded ? 'ScoreEntry' : 'Timer', {
-                shareCode: attempt.shareCode,
-            }),
+            navigation.navigate(
+                hasEnded ? 'ScoreEntry' : 'Timer',
+                {
+                    shareCode: attempt.shareCode,
+                },
+                { pop: true },
+            ),
     };
 }

@@ -29,9 +29,12 @@ const TIMER_OPTIONS = {
     autoHideHomeIndicator: true,
 };
 
-export default function AppNavigator({ onReady }) {
+export default function AppNavigator({ ignoresLaunchLink, onReady }) {
     const { linkOrigin } = useServices();
-    const linking = useMemo(() => createLinkingOptions(linkOrigin), [linkOrigin]);
+    const linking = useMemo(
+        () => createLinkingOptions(linkOrigin, ignoresLaunchLink),
+        [linkOrigin, ignoresLaunchLink],
+    );
     const isSignedIn = useSessionStatus() === 'ready';
     const isMotionReduced = useContext(ReducedMotionContext);
     const [isMounted, setIsMounted] = useState(false);

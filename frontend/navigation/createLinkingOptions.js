@@ -35,10 +35,12 @@ function getStateWithParent(path, options) {
     return { index: 2, routes: [rootRoute, { name: parentName, params: route.params }, route] };
 }
 
-export default function createLinkingOptions(linkOrigin) {
+/** A phone reports its launch link for the life of the process, so crash recovery must ignore it. */
+export default function createLinkingOptions(linkOrigin, ignoresLaunchLink) {
     return {
         prefixes: [Linking.createURL('/'), linkOrigin],
         config,
         getStateFromPath: getStateWithParent,
+        getInitialURL: ignoresLaunchLink ? () => null : Linking.getInitialURL,
     };
 }

@@ -8,10 +8,14 @@ function reopenRunningAttempt() {
     const runningAttempt = Object.values(useAttemptStore.getState().attempts).find((attempt) =>
         ['getSet', 'running'].includes(getPhase(attempt, getSteadyNow())),
     );
-    const wasOpenedByLink = navigationRef.getRootState().routes.length > 1;
-    if (!runningAttempt || wasOpenedByLink) return;
+    if (!runningAttempt) return;
 
+    // Android redelivers the original link when it restarts a killed app from Recents.
     const params = { shareCode: runningAttempt.shareCode };
+    const route = navigationRef.getRootState().routes.at(-1);
+    const isOwnDuel = route.name === 'Duel' && route.params.shareCode === params.shareCode;
+    if (route.name !== 'Root' && !isOwnDuel) return;
+
     navigationRef.navigate('Duel', params);
     navigationRef.navigate('Timer', params);
 }

@@ -6,13 +6,17 @@ import lastMinute from '../../assets/sounds/lastMinute.wav';
 import start from '../../assets/sounds/start.wav';
 
 const SOURCE_BY_CUE = { countdown, start, halfway, lastMinute, end };
+const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' };
 
 // The players outlive the clock screen, so that the end signal finishes over Score Entry.
-let playersPromise;
+let playerByCue;
 
-async function createPlayers() {
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
-    return new Map(
+// The system refuses audio during a phone call. The flash and vibration still signal each cue.
+const reportAudioError = (error) => console.warn('Audio playback is unavailable.', error);
+
+export async function prepareSounds() {
+    await setAudioModeAsync(AUDIO_MODE).catch(reportAudioError);
+    playerByCue ??= new Map(
         Object.entries(SOURCE_BY_CUE).map(([cue, source]) => [
             cue,
             createAudioPlayer(source, { keepAudioSessionActive: true }),
@@ -20,13 +24,13 @@ async function createPlayers() {
     );
 }
 
-export function prepareSounds() {
-    playersPromise ??= createPlayers();
-    return playersPromise;
-}
-
 export async function playSound(cue) {
-    const player = (await prepareSounds()).get(cue);
-    await player.seekTo(0);
-    player.play();
+    try {
+        if (!playerByCue) await prepareSounds();
+        const player = playerByCue.get(cue);
+        await player.seekTo(0);
+        player.play();
+    } catch (error) {
+        reportAudioError(error);
+    }
 }

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export const useDialogStore = create(() => ({ dialog: null }));
@@ -10,6 +11,7 @@ export function closeDialog(value) {
 /** Resolves to the `value` of the chosen `{ value, label, tone }`, or to null when cancelled. */
 export function showDialog({ choices = [], cancelLabel = 'Cancel', ...content }) {
     closeDialog(null);
+    Keyboard.dismiss();
     return new Promise((resolve) => {
         useDialogStore.setState({ dialog: { ...content, choices, cancelLabel, resolve } });
     });

@@ -2,15 +2,18 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { create } from 'zustand';
 import { reconnect } from '../../backend/data';
 
-export const useNetworkStore = create(() => ({ isOnline: true }));
+export const useNetworkStore = create(() => ({ isOnline: true, type: null }));
 
 export const useIsOnline = () => useNetworkStore((state) => state.isOnline);
 
-function applyNetworkState({ isConnected }) {
+function applyNetworkState({ isConnected, type }) {
     const isOnline = isConnected !== false;
+    const previous = useNetworkStore.getState();
+    const hasNewConnection =
+        !previous.isOnline || (previous.type !== null && previous.type !== type);
     // On a phone, Firestore has no connectivity monitor and would wait out a backoff of up to 60 s.
-    if (isOnline && !useNetworkStore.getState().isOnline) reconnect();
-    useNetworkStore.setState({ isOnline });
+    if (isOnline && hasNewConnection) reconnect();
+    useNetworkStore.setState({ isOnline, type });
 }
 
 export function watchNetwork() {

@@ -41,6 +41,14 @@ export function pruneDeliveredEntries(activeShareCodes) {
         .forEach(({ shareCode }) => removeOutboxEntry(shareCode));
 }
 
+/** Settles the entry that `storedScore` came from, without waiting for its acknowledgement. */
+export function confirmDelivery(storedScore) {
+    const entry = useOutboxStore.getState().entries[storedScore.duelId];
+    if (entry?.submissionId === storedScore.submissionId && entry.state !== 'delivered') {
+        saveEntry({ ...entry, state: 'delivered' });
+    }
+}
+
 async function deliverEntry(entry) {
     const { shareCode, submissionId } = entry;
     inFlightShareCodes.add(shareCode);

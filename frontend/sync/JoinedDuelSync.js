@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { watchScoreDetails } from '../../backend/data';
 import { findPaceRival } from '../../domain/clock/paceRival';
-import { trimBoard } from '../../domain/duels/board';
+import { findRow, trimBoard } from '../../domain/duels/board';
 import { useLiveBoard } from '../hooks/useBoard';
 import useSubscription from '../hooks/useSubscription';
 import { cacheDuel } from '../stores/duelCacheStore';
+import { confirmDelivery } from '../stores/outboxStore';
 
 const CACHED_ROW_COUNT = 30;
 
@@ -21,6 +22,11 @@ export default function JoinedDuelSync({ shareCode, profileId }) {
             paceRival: findPaceRival(board.rows, scoreDetails, profileId),
         });
     }, [board, scoreDetails, shareCode, profileId]);
+
+    const ownScore = findRow(board, profileId)?.score;
+    useEffect(() => {
+        if (ownScore) confirmDelivery(ownScore);
+    }, [ownScore]);
 
     return null;
 }

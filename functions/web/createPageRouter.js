@@ -17,13 +17,12 @@ function setPageHeaders(request, response, next) {
 
 export default function createPageRouter(manifest) {
     const shellPage = renderShellPage(manifest);
-    const sendUnavailablePage = (response) =>
-        response.status(404).send(renderUnavailablePage(manifest));
+    const unavailablePage = renderUnavailablePage(manifest);
 
     async function sendDuelPage(request, response) {
         const shareCode = parseShareCode(request.params.shareCode);
         const board = shareCode && (await readPreviewBoard(shareCode));
-        if (!board) return sendUnavailablePage(response);
+        if (!board) return response.status(404).send(unavailablePage);
 
         const origin = `${request.protocol}://${request.get('host')}`;
         return response.send(renderDuelPage(manifest, { board, origin, now: Date.now() }));
@@ -31,7 +30,7 @@ export default function createPageRouter(manifest) {
 
     function sendErrorPage(error, request, response, next) {
         if (response.headersSent) return next(error);
-        if (error instanceof URIError) return sendUnavailablePage(response);
+
         // The app reads the duel by itself, and offers a retry if that fails too.
         logger.error('Duel page failed to render.', error);
         return response.status(503).send(shellPage);

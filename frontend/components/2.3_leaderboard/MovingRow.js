@@ -22,7 +22,7 @@ function MovingRow({ row, index, height, workout, details, isOwn }) {
     function showDetails() {
         showDialog({
             title: `${row.name} · ${formatScore(workout, row.score)}`,
-            message: details.note,
+            message: details.note || null,
             content: <SplitList splitsSec={details.splitsSec} />,
             cancelLabel: 'Close',
         });

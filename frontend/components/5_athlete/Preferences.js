@@ -24,7 +24,7 @@ export default function Preferences({ profile }) {
         <>
             <SettingRow label="Notifications" hint={describeNotifications(notifier, profile)}>
                 <Switch
-                    aria-label="Notifications"
+                    accessibilityLabel="Notifications"
                     value={profile.notifyEnabled}
                     onValueChange={(notifyEnabled) => savePreferences({ notifyEnabled })}
                     {...SWITCH_APPEARANCE}

@@ -6,47 +6,53 @@ import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
 
+const cancelDialog = () => closeDialog(null);
+
+function Dialog({ title, message, content, choices, cancelLabel }) {
+    return (
+        <View style={[styles.backdrop, layout.centered]}>
+            <Card isRaised style={styles.dialog}>
+                <ScrollView contentContainerStyle={layout.stack}>
+                    <AppText variant="title" role="heading">
+                        {title}
+                    </AppText>
+                    {message && (
+                        <AppText variant="paragraph" color="textSecondary">
+                            {message}
+                        </AppText>
+                    )}
+                    {content}
+                    <View style={[layout.stack, styles.choices]}>
+                        {choices.map(({ value, label, tone }) => (
+                            <Button
+                                key={label}
+                                label={label}
+                                tone={tone}
+                                onPress={() => closeDialog(value)}
+                            />
+                        ))}
+                        <Button label={cancelLabel} tone="neutral" onPress={cancelDialog} />
+                    </View>
+                </ScrollView>
+            </Card>
+        </View>
+    );
+}
+
+/** One Modal serves every dialog: iOS can refuse to present a second while the first is closing. */
 export default function DialogHost() {
     const dialog = useDialogStore((state) => state.dialog);
-    if (!dialog) return null;
-
-    const { title, message, content, choices, cancelLabel } = dialog;
-    const cancelDialog = () => closeDialog(null);
     return (
         <Modal
+            visible={dialog !== null}
             transparent
             statusBarTranslucent
             navigationBarTranslucent
             supportedOrientations={['portrait', 'landscape']}
-            aria-label={title}
+            aria-label={dialog?.title}
             onRequestClose={cancelDialog}
         >
-            <View style={[styles.backdrop, layout.centered]}>
-                <Card isRaised style={styles.dialog}>
-                    <ScrollView contentContainerStyle={layout.stack}>
-                        <AppText variant="title" role="heading">
-                            {title}
-                        </AppText>
-                        {message && (
-                            <AppText variant="paragraph" color="textSecondary">
-                                {message}
-                            </AppText>
-                        )}
-                        {content}
-                        <View style={[layout.stack, styles.choices]}>
-                            {choices.map(({ value, label, tone }) => (
-                                <Button
-                                    key={label}
-                                    label={label}
-                                    tone={tone}
-                                    onPress={() => closeDialog(value)}
-                                />
-                            ))}
-                            <Button label={cancelLabel} tone="neutral" onPress={cancelDialog} />
-                        </View>
-                    </ScrollView>
-                </Card>
-            </View>
+            {dialog && <Dialog {...dialog} />}
         </Modal>
     );
 }

@@ -26,6 +26,7 @@ export default function Input({ controller, label, style, onFocus, ...inputProps
             onChangeText={onChange}
             onFocus={handleFocus}
             onBlur={handleBlur}
+            submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
             aria-label={label}
             aria-invalid={invalid}
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import layout from '../../theme/layout';
 import { colors, radii } from '../../theme/tokens';
 import AppText from './AppText';
@@ -14,6 +15,11 @@ const TONES = {
 
 /** Renders nothing without a `message`. Each of `actions` is `{ label, onPress }`. */
 export default function Notice({ tone = 'info', icon, message, actions = [] }) {
+    // A phone's screen reader does not announce the alert role by itself.
+    useEffect(() => {
+        if (message && tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+    }, [message, tone]);
+
     if (!message) return null;
     const { fill, text } = TONES[tone];
     const Icon = icon ?? TONES[tone].icon;
@@ -21,12 +27,7 @@ export default function Notice({ tone = 'info', icon, message, actions = [] }) {
         <View style={[styles.notice, layout.topAlignedRow, { backgroundColor: colors[fill] }]}>
             <Icon size={19} color={colors[text]} />
             <View style={layout.fill}>
-                <AppText
-                    variant="label"
-                    color={text}
-                    role={tone === 'danger' ? 'alert' : 'status'}
-                    aria-live="polite"
-                >
+                <AppText variant="label" color={text} role={tone === 'danger' ? 'alert' : 'status'}>
                     {message}
                 </AppText>
                 {actions.length > 0 && (

@@ -5,6 +5,6 @@ export default function useEnterLobby(shareCode) {
     const navigation = useNavigation();
     return () => {
         prepareSounds();
-        navigation.navigate('LiveLobby', { shareCode });
+        navigation.navigate('LiveLobby', { shareCode }, { pop: true });
     };
 }
