@@ -3,7 +3,15 @@ import { appUrl } from './dev/runner/environment.js';
 import chromiumOptions from './scripts/chromiumOptions.js';
 
 export default defineConfig({
-    projects: ['e2e', 'gallery', 'release'].map((name) => ({ name, testDir: `test/${name}` })),
+    projects: [
+        { name: 'e2e', testDir: 'test/e2e' },
+        {
+            name: 'gallery',
+            testDir: 'test/gallery',
+            use: { contextOptions: { reducedMotion: 'reduce' } },
+        },
+        { name: 'release', testDir: 'test/release' },
+    ],
     fullyParallel: true,
     workers: 3,
     retries: 0,

@@ -26,10 +26,11 @@ const SUITES = {
 function selectSuiteNames() {
     const requestedNames = process.argv.slice(2);
     const unknownName = requestedNames.find((name) => !(name in SUITES));
-    if (unknownName)
+    if (unknownName) {
         throw new SetupError(
             `Unknown suite "${unknownName}". Choose from ${Object.keys(SUITES).join(', ')}.`,
         );
+    }
     return requestedNames.length > 0
         ? requestedNames
         : Object.keys(SUITES).filter((name) => !SUITES[name].isOptIn);

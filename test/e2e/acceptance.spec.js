@@ -198,32 +198,52 @@ test('check 9: score validation', async ({ page }) => {
     expect(await readDuelDocuments(duel, 'scores')).toEqual([]);
 });
 
-test('check 10: closing and history', async ({ page: winnerPage, openDevice }) => {
-    const [winner, host] = await Promise.all([createTestAthlete('Jo'), createTestAthlete('Mika')]);
-    const duel = await createTestDuel({
-        host,
-        expectedAthletes: 3,
-        entries: [
-            { athlete: host, result: createAmrapResult(5, 0) },
-            { athlete: winner, result: createAmrapResult(6, 12) },
-        ],
-    });
-    await expireDuel(duel);
-    await runSweep({ now: Date.now() });
+test.describe('past the deadline', () => {
+    // In order, because the sweep in check 10 closes every expired duel.
+    test.describe.configure({ mode: 'default' });
 
-    const loserPage = await openDevice();
-    await Promise.all([signIn(winnerPage, winner), signIn(loserPage, host)]);
-    await Promise.all([openTab(winnerPage, 'History'), openTab(loserPage, 'History')]);
-    await expect(findByTestId(winnerPage, 'result-card')).toHaveText(
-        /Iron Tuesday.*Win.*6 \+ 12.*1st of 2/,
-    );
-    await expect(findByTestId(loserPage, 'result-card')).toHaveText(
-        /Iron Tuesday.*Loss.*5 \+ 0.*2nd of 2/,
-    );
-    await openTab(winnerPage, 'Profile');
-    await expect(findByTestId(winnerPage, 'badge-first-win')).toHaveText(
-        /^First win\d+ \w+ \d{4}$/,
-    );
+    test('a duel that is not closed yet reads as over, on the page and in the app', async ({
+        page,
+    }) => {
+        const duel = await createTestDuel();
+        await expireDuel(duel);
+        const response = await page.goto(duel.path);
+        expect(await response.text()).toContain('This duel is over');
+        await waitForApp(page);
+        await expect(findText(page, 'This duel is over')).toBeVisible();
+        await expect(findButton(page, 'Join this duel')).toBeHidden();
+    });
+
+    test('check 10: closing and history', async ({ page: winnerPage, openDevice }) => {
+        const [winner, host] = await Promise.all([
+            createTestAthlete('Jo'),
+            createTestAthlete('Mika'),
+        ]);
+        const duel = await createTestDuel({
+            host,
+            expectedAthletes: 3,
+            entries: [
+                { athlete: host, result: createAmrapResult(5, 0) },
+                { athlete: winner, result: createAmrapResult(6, 12) },
+            ],
+        });
+        await expireDuel(duel);
+        await runSweep({ now: Date.now() });
+
+        const loserPage = await openDevice();
+        await Promise.all([signIn(winnerPage, winner), signIn(loserPage, host)]);
+        await Promise.all([openTab(winnerPage, 'History'), openTab(loserPage, 'History')]);
+        await expect(findByTestId(winnerPage, 'result-card')).toHaveText(
+            /Iron Tuesday.*Win.*6 \+ 12.*1st of 2/,
+        );
+        await expect(findByTestId(loserPage, 'result-card')).toHaveText(
+            /Iron Tuesday.*Loss.*5 \+ 0.*2nd of 2/,
+        );
+        await openTab(winnerPage, 'Profile');
+        await expect(findByTestId(winnerPage, 'badge-first-win')).toHaveText(
+            /^First win\d+ \w+ \d{4}$/,
+        );
+    });
 });
 
 test('check 12: deleted duel link', async ({ page, openDevice }) => {

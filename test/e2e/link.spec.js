@@ -61,9 +61,10 @@ test('the app takes over the page without changing a pixel', async ({ page }) =>
     const releaseScripts = await holdRequests(page, APP_SCRIPTS);
     await page.goto(duel.path, { waitUntil: 'commit' });
     await expect(findButton(page, 'Join this duel')).toBeVisible();
-    await page.waitForFunction(() =>
-        [...document.fonts].every(({ status }) => status !== 'loading'),
-    );
+    await page.evaluate(async () => {
+        await Promise.all(Array.from(document.fonts, (face) => face.load()));
+        await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    });
     // Playwright's own screenshot waits for the load event, which the held scripts block.
     const session = await page.context().newCDPSession(page);
     const before = await session.send('Page.captureScreenshot');

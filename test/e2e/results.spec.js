@@ -4,8 +4,11 @@ import {
     closeAtDeadline,
     createTestAthlete,
     createTestDuel,
+    updateStoredDuel,
 } from '../support/emulatorData.js';
 import { addEntries } from '../../dev/sampleData/createRecords.js';
+import { computeDeadline } from '../../domain/duels/deadline.js';
+import { DEFAULT_DEADLINE_HOURS } from '../../domain/limits.js';
 import { createAmrapResult } from '../../domain/scores/scoreResult.js';
 import { database, getProfileRef } from '../../functions/database.js';
 import { buildAmrapWorkout } from '../support/fixtures.js';
@@ -130,4 +133,21 @@ test('a notification reaches the host’s device and opens the duel', async ({ p
     await addEntries(duel, [{ athlete: buildRival('Tess') }]);
     await pressButton(page, /Tess joined/);
     await expect(findByTestId(page, 'participant-list')).toContainText('Tess');
+});
+
+test('R5: a 7-day duel across a clock change ends at one instant for everyone', async ({
+    openDevice,
+}) => {
+    const duel = await createTestDuel();
+    const createdAt = Date.parse('2027-03-25T18:00+01:00');
+    // Stored as closed, so that the result does not depend on today's date.
+    await updateStoredDuel(duel, {
+        status: 'closed',
+        deadline: new Date(computeDeadline(createdAt, DEFAULT_DEADLINE_HOURS)),
+    });
+
+    const page = await openDevice({ timezoneId: 'Europe/Berlin' });
+    await signIn(page, duel.host);
+    await page.goto(duel.path);
+    await expect(findText(page, 'Thu 1 Apr, 19:00')).toBeVisible();
 });

@@ -11,8 +11,9 @@ export const pressDialogButton = (page, name) => pressButton(page.getByRole('dia
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export async function fillFields(page, valueByLabel) {
-    for (const [label, value] of Object.entries(valueByLabel))
+    for (const [label, value] of Object.entries(valueByLabel)) {
         await findField(page, label).fill(value);
+    }
 }
 
 export async function submitSignIn(page, { email, password }) {

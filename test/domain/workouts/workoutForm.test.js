@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+import parseLineAmount from '../../../domain/input/parseLineAmount.js';
+import classicWorkouts from '../../../domain/workouts/classicWorkouts.js';
+import workoutFormSchema from '../../../domain/workouts/form/workoutFormSchema.js';
+import {
+    createEmptyFormValues,
+    EMPTY_LINE,
+    switchLoadUnit,
+    toWorkoutFormValues,
+} from '../../../domain/workouts/form/workoutFormValues.js';
+
+function buildValues(lineFields, fields) {
+    const lines = [{ ...EMPTY_LINE, name: 'Thrusters', amount: '10', ...lineFields }];
+    return { ...createEmptyFormValues('kg'), title: 'Test', format: 'FOR_TIME', lines, ...fields };
+}
+
+test.each(['21-15-9', '21 – 15 – 9', '21/15/9', '21, 15, 9', '21 15 9', '21-15-9 reps'])(
+    '%j is a rep scheme',
+    (text) => {
+        expect(parseLineAmount(text, 'reps')).toEqual({
+            quantity: 21,
+            quantities: [21, 15, 9],
+            unit: 'reps',
+        });
+    },
+);
+
+test.each([
+    ['400M', 400, 'm'],
+    ['1,5 km', 1500, 'm'],
+    ['1 000', 1000, 'reps'],
+    ['20 cals', 20, 'cal'],
+    ['45 sec', 45, 'sec'],
+    ['1:30', 90, 'sec'],
+    ['2 min', 120, 'sec'],
+])('%j is %i %s', (text, quantity, unit) => {
+    expect(parseLineAmount(text, 'reps')).toEqual({ quantity, quantities: null, unit });
+});
+
+test.each(['', '1,5', '20/15', '-5', '21-', '3x10', 'max'])('%j is not an amount', (text) => {
+    expect(parseLineAmount(text, 'reps')).toBeNull();
+});
+
+test('any typed scheme parses to its numbers', () => {
+    fc.assert(
+        fc.property(fc.array(fc.nat(1000), { minLength: 2 }), (quantities) => {
+            expect(parseLineAmount(quantities.join('-'), 'reps').quantities).toEqual(quantities);
+        }),
+    );
+});
+
+test('"95/65 lb" in the load field sets both loads and the unit', () => {
+    expect(workoutFormSchema.parse(buildValues({ load: '95/65 lb' }))).toMatchObject({
+        loadUnit: 'lb',
+        lines: [{ loadKg: 43.091, altLoadKg: 29.484 }],
+    });
+});
+
+test.each([
+    ['a heavier second load', { load: '20', altLoad: '30' }, {}, 'lines.0.altLoad'],
+    ['a scheme in an AMRAP', { amount: '21-15-9' }, { format: 'AMRAP' }, 'lines.0.amount'],
+    ['a scheme against other rounds', { amount: '21-15-9' }, { rounds: '5' }, 'lines.0.amount'],
+    ['an amount of 0', { amount: '0' }, {}, 'lines.0.amount'],
+    ['an unreadable length', {}, { duration: 'long' }, 'duration'],
+    ['unreadable rounds', {}, { rounds: 'five' }, 'rounds'],
+])('%s is an error on its field', (_, lineFields, fields, expectedPath) => {
+    const { issues } = workoutFormSchema.safeParse(buildValues(lineFields, fields)).error;
+    expect(issues.map(({ path }) => path.join('.'))).toEqual([expectedPath]);
+});
+
+test.each(classicWorkouts)('$title survives a round trip through the editor', (workout) => {
+    expect(workoutFormSchema.parse(toWorkoutFormValues(workout))).toEqual(workout);
+});
+
+test('T3: switching the unit and back restores any typed load', () => {
+    fc.assert(
+        fc.property(fc.stringMatching(/^\d{0,3}[.,]?\d?$/), (load) => {
+            const values = buildValues({ load });
+            expect(switchLoadUnit(switchLoadUnit(values, 'lb'), 'kg')).toEqual(values);
+        }),
+    );
+});
+
+test('a load edited after a switch is converted, not restored', () => {
+    const inPounds = switchLoadUnit(buildValues({ load: '43' }), 'lb');
+    const edited = { ...inPounds, lines: [{ ...inPounds.lines[0], load: '135' }] };
+    expect(switchLoadUnit(edited, 'kg').lines[0].load).toBe('61');
+});

@@ -1,0 +1,91 @@
+import { closeAtDeadline, createTestDuel } from '../support/emulatorData.js';
+import { fillFields, openDuelAs, pressButton } from '../e2e/support/actions.js';
+import { countRounds, startSoloClock, startSoloClockAsHost } from '../e2e/support/clockActions.js';
+import { gatherInLobby } from '../e2e/support/liveActions.js';
+import { buildForTimeWorkout } from '../support/fixtures.js';
+import { createLongestDuel, createTypicalDuel } from './support/galleryData.js';
+import { test, WALL_CLOCK_VIEWPORTS } from './support/test.js';
+
+test('an AMRAP from start to crown', async ({ page, context, capture }) => {
+    const duel = await createTypicalDuel();
+    await page.clock.install();
+    await openDuelAs(page, duel.host, duel);
+    await capture('duel', '2 of 4 have scored');
+    await startSoloClock(page);
+    await countRounds(page, 2, 102000);
+    await capture('clock', 'of Jo', WALL_CLOCK_VIEWPORTS);
+    await countRounds(page, 3, 110000);
+    await page.clock.fastForward('12:00');
+    await fillFields(page, { 'Extra reps': '50' });
+    await capture('score-error', 'Make it');
+    await fillFields(page, { 'Extra reps': '20' });
+    await capture('score', 'stopped here');
+    await context.setOffline(true);
+    await pressButton(page, 'Submit score');
+    await capture('leaderboard-offline', 'needs a connection');
+    await pressButton(page, 'Back');
+    await capture('duel-joined-offline', 'is pending');
+    await context.setOffline(false);
+    await pressButton(page, 'Leaderboard');
+    await capture('leaderboard', 'You’re 3rd');
+    await pressButton(page, /Swings unbroken/);
+    await capture('leaderboard-splits', 'Round 6');
+    await closeAtDeadline(duel);
+    await page.reload();
+    await capture('leaderboard-closed', 'Final · 4 athletes');
+    await pressButton(page, 'Back');
+    await capture('duel-closed', 'Jo wins');
+});
+
+test('a For Time workout', async ({ page, capture }) => {
+    await startSoloClockAsHost(page, await createTestDuel({ workout: buildForTimeWorkout() }));
+    await countRounds(page, 2, 98000);
+    await capture('clock-for-time', '3/3', WALL_CLOCK_VIEWPORTS);
+    await pressButton(page, 'Pause');
+    await capture('clock-paused', 'Paused');
+    await pressButton(page, 'Leave the clock');
+    await capture('clock-leave', 'Leave the clock?', WALL_CLOCK_VIEWPORTS);
+    await pressButton(page, 'Keep going');
+    await pressButton(page, 'Done');
+    await capture('score-for-time', 'Finish time');
+    await page.goto('/');
+    await capture('home-attempt', 'Not submitted');
+    await pressButton(page, /^Fran/);
+    await pressButton(page, 'Leaderboard');
+    await capture('leaderboard-empty', 'No scores yet');
+});
+
+test('the longest duel', async ({ page, capture }) => {
+    const duel = await createLongestDuel();
+    await page.clock.install();
+    await openDuelAs(page, duel.host, duel);
+    await capture('duel-longest', 'Start solo attempt');
+    await pressButton(page, 'Leaderboard');
+    await capture('leaderboard-longest', 'leads');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Start solo attempt');
+    await capture('clock-get-set', 'First up', WALL_CLOCK_VIEWPORTS);
+    await countRounds(page, 1, 6010000);
+    await capture('clock-longest', 'behind', WALL_CLOCK_VIEWPORTS);
+    await page.clock.fastForward('03:00:00');
+    await capture('score-longest', 'Total reps at the cap');
+});
+
+test('a live session', async ({ page, openDevice, capture }) => {
+    const hostPage = await openDevice();
+    await gatherInLobby(hostPage, page);
+    await capture('lobby', '1 of 2 ready');
+    await pressButton(hostPage, 'Back');
+    await pressButton(hostPage, 'Close lobby');
+    await capture('lobby-closed', 'left before the start');
+    await pressButton(hostPage, 'Start live session');
+    await page.goto('/');
+    await capture('home-live', '1 connected');
+    await pressButton(page, 'Enter lobby');
+    await pressButton(page, 'I’m ready');
+    await page.context().setOffline(true);
+    await capture('lobby-offline', 'No connection');
+    await page.context().setOffline(false);
+    await pressButton(hostPage, 'Start');
+    await capture('clock-live', 'tap to count', WALL_CLOCK_VIEWPORTS);
+});
