@@ -8,10 +8,11 @@ export class SetupError extends Error {}
 
 async function checkJava() {
     const { failed } = await execa('java', ['-version'], { reject: false });
-    if (failed)
+    if (failed) {
         throw new SetupError(
             'Java was not found. The Firestore emulator needs Java 17 or later on PATH.',
         );
+    }
 }
 
 async function checkPort(host, port) {

@@ -1,4 +1,4 @@
-import { ports } from './environment.js';
+import { appUrl, ports } from './environment.js';
 import { buildDuelLink } from '../../domain/duels/shareCode.js';
 import loadSampleData from '../sampleData/loadSampleData.js';
 import checkPrerequisites from './checkPrerequisites.js';
@@ -18,6 +18,8 @@ export default function runWithSampleData(startAppServer) {
             startAppServer(hosts),
         ]);
         startSweepInterval();
+        // The first request starts the page function's process.
+        await (await fetch(buildDuelLink(appUrl, shareCode))).text();
 
         const origin = `http://${hosts.publicHost}:${ports.app}`;
         console.log(`Chalkoff is ready at ${origin}`);

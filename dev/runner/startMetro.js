@@ -18,6 +18,8 @@ export default async function startMetro({ isLan, publicHost }) {
             reject: false,
             env: {
                 REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+                // One bundle, so that every screen opens at once and offline.
+                EXPO_NO_METRO_LAZY: '1',
                 // Metro listens on "localhost", which must resolve to the emulators' IPv4 address.
                 NODE_OPTIONS: '--dns-result-order=ipv4first',
             },

@@ -13,7 +13,9 @@ export default async function startPreviewServer({ host }) {
         buildDirectory: webBuildDirectory,
     });
 
-    const proxy = createProxyServer({ target: `${functionsUrl}/web` });
+    // The emulator starts a new process for each concurrent request, which takes seconds.
+    const agent = new http.Agent({ keepAlive: true, maxSockets: 1 });
+    const proxy = createProxyServer({ target: `${functionsUrl}/web`, agent });
     const server = http.createServer((request, response) => {
         proxy.web(request, response).catch(() => response.destroy());
     });
