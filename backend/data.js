@@ -27,8 +27,9 @@ function defineWatcher(name) {
 
         function subscribe() {
             loadOperations().then((operations) => {
-                if (isActive)
+                if (isActive) {
                     unsubscribe = operations[name](params, { onUpdate, onError: scheduleRetry });
+                }
             }, scheduleRetry);
         }
 

@@ -5,8 +5,9 @@ const executablePath =
     ['chromium', 'chromium-browser']
         .map((name) => which.sync(name, { nothrow: true }))
         .find(Boolean);
-if (!executablePath)
+if (!executablePath) {
     throw new Error('Chromium was not found. Put it on PATH or set CHROMIUM_PATH.');
+}
 
 /** Playwright launch options. Only loopback resolves, because Firestore probes google.com offline. */
 export default {

@@ -16,8 +16,9 @@ export function findPaceRival(rows, scoreDetails, ownProfileId) {
 export function comparePace(splitsSec, rival) {
     if (!rival || splitsSec.length === 0) return null;
     const rivalSplitSec = rival.splitsSec[splitsSec.length - 1];
-    if (rivalSplitSec === undefined)
+    if (rivalSplitSec === undefined) {
         return { text: `Past ${rival.name}’s last split`, isAhead: true };
+    }
 
     const leadSec = rivalSplitSec - splitsSec.at(-1);
     if (leadSec === 0) return { text: `Level with ${rival.name}`, isAhead: true };

@@ -17,8 +17,9 @@ export function getAttemptResult(attempt) {
 /** Drops the splits that `result` contradicts, and ends a complete set with its finish time. */
 export function fitSplitsToResult(workout, splitsSec, result) {
     if (workout.format === AMRAP) return splitsSec.slice(0, result.rounds);
-    if (!result.finished)
+    if (!result.finished) {
         return splitsSec.slice(0, splitTotalReps(workout, result.reps).roundIndex);
+    }
 
     const earlierSplits = splitsSec
         .slice(0, workout.rounds - 1)

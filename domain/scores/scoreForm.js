@@ -32,8 +32,9 @@ function parseFields(workout, values) {
         const extraReps = values.extraReps.trim() === '' ? 0 : parseCount(values.extraReps);
         return createAmrapResult(parseCount(values.rounds), extraReps);
     }
-    if (values.finished)
+    if (values.finished) {
         return createFinishedResult(parseDurationResult(values.timeSec).seconds ?? null);
+    }
     return createCappedResult(parseCount(values.reps));
 }
 
@@ -64,8 +65,9 @@ export function createScoreFormSchema(workout) {
         })
         .transform((values, context) => {
             const { result, errors } = parseScoreForm(workout, values);
-            for (const [field, message] of Object.entries(errors))
+            for (const [field, message] of Object.entries(errors)) {
                 context.addIssue({ code: 'custom', path: [field], message });
+            }
             return { result, note: values.note || null };
         });
 }

@@ -26,8 +26,9 @@ export default function useJoinDuel(shareCode) {
     useEffect(
         () =>
             navigation.addListener('focus', () => {
-                if (navigation.isFocused() && useSessionStore.getState().status === 'signedOut')
+                if (navigation.isFocused() && useSessionStore.getState().status === 'signedOut') {
                     clearPendingJoin();
+                }
             }),
         [navigation],
     );

@@ -19,12 +19,12 @@ export default function useScoreContext(shareCode) {
     const boardState = useBoard(shareCode);
     const attempt = useAttempt(shareCode);
     const queuedScore = useUndeliveredEntry(shareCode);
-    const ownDetails = useCachedDuel(shareCode)?.ownDetails;
+    const cachedDuel = useCachedDuel(shareCode);
     const ownRow = findRow(boardState.board, profileId);
 
     const postedScore = ownRow?.score && {
         ...BLANK_SCORE,
-        ...ownDetails,
+        ...cachedDuel?.ownDetails,
         result: pickResult(ownRow.score),
         mode: ownRow.score.mode,
     };
@@ -43,6 +43,8 @@ export default function useScoreContext(shareCode) {
         attempt,
         workout: attempt?.workout ?? boardState.board?.duel.workout,
         previousScore,
+        // An edit made before the posted note and splits have loaded would erase them.
+        isAwaitingDetails: !attempt && Boolean(postedScore) && !cachedDuel,
         initialScore: clockScore ?? previousScore ?? BLANK_SCORE,
     };
 }

@@ -9,8 +9,9 @@ import { getServerNow } from '../stores/timeSource';
 import useAsyncAction from './useAsyncAction';
 
 async function confirmReplacement({ attempt, workout, previousScore }, result) {
-    if (!attempt || !previousScore || !isWorseResult(workout, result, previousScore.result))
+    if (!attempt || !previousScore || !isWorseResult(workout, result, previousScore.result)) {
         return true;
+    }
     return requestConfirmation({
         title: 'Replace your better score?',
         message: `You already have ${formatScore(workout, previousScore.result)}. This attempt is ${formatScore(workout, result)}.`,

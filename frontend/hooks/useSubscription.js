@@ -20,8 +20,9 @@ function startSubscription(watcher, params) {
 
 function addListener(watcher, key, listener) {
     const subscriptions = getSubscriptions(watcher);
-    if (!subscriptions.has(key))
+    if (!subscriptions.has(key)) {
         subscriptions.set(key, startSubscription(watcher, JSON.parse(key)));
+    }
 
     const { listeners, stop } = subscriptions.get(key);
     listeners.add(listener);

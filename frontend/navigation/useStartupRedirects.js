@@ -25,8 +25,8 @@ export default function useStartupRedirects(isAccountReady) {
     useEffect(() => {
         if (!isAccountReady) return;
         const { pendingJoinCode } = useDeviceStore.getState();
-        if (pendingJoinCode)
+        if (pendingJoinCode) {
             navigationRef.navigate('Duel', { shareCode: pendingJoinCode }, { pop: true });
-        else reopenRunningAttempt();
+        } else reopenRunningAttempt();
     }, [isAccountReady]);
 }

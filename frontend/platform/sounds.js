@@ -10,12 +10,18 @@ const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'mixWithOthers' 
 
 // The players outlive the clock screen, so that the end signal finishes over Score Entry.
 let playerByCue;
+let audioModePromise;
 
 // The system refuses audio during a phone call. The flash and vibration still signal each cue.
 const reportAudioError = (error) => console.warn('Audio playback is unavailable.', error);
 
 export async function prepareSounds() {
-    await setAudioModeAsync(AUDIO_MODE).catch(reportAudioError);
+    // Android resets the audio route on each call, so the mode is set until it succeeds once.
+    audioModePromise ??= setAudioModeAsync(AUDIO_MODE).catch((error) => {
+        audioModePromise = undefined;
+        reportAudioError(error);
+    });
+    await audioModePromise;
     playerByCue ??= new Map(
         Object.entries(SOURCE_BY_CUE).map(([cue, source]) => [
             cue,

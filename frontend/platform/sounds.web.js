@@ -15,8 +15,9 @@ function createBuffer(tone) {
 export function prepareSounds() {
     if (!audioContext) {
         audioContext = new AudioContext();
-        for (const [cue, tone] of Object.entries(CUE_TONES))
+        for (const [cue, tone] of Object.entries(CUE_TONES)) {
             bufferByCue.set(cue, createBuffer(tone));
+        }
     }
     audioContext.resume();
 }

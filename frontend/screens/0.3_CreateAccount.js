@@ -30,8 +30,9 @@ export default function CreateAccount({ navigation }) {
     );
     const isJoining = useDeviceStore((state) => state.pendingJoinCode !== null);
     const sessionStatus = useSessionStatus();
-    if (sessionStatus !== 'signedOut' && !isBusy)
+    if (sessionStatus !== 'signedOut' && !isBusy) {
         return <ChooseName initialRefusal={nameRefusal} />;
+    }
 
     const submitForm = handleSubmit(run);
     return (

@@ -16,7 +16,7 @@ export default function Welcome({ navigation }) {
                 icon={ArrowRight}
                 onPress={() => navigation.navigate('SignUp')}
             />
-            <View style={layout.row}>
+            <View style={layout.buttonRow}>
                 <Button
                     label="Sign in"
                     tone="tonal"

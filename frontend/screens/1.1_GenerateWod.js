@@ -1,3 +1,4 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import CoachRequestFields from '../components/1.1_generate/CoachRequestFields';
@@ -6,6 +7,7 @@ import DuelSettings from '../components/1.2_editor/DuelSettings';
 import LoadingState from '../components/common/LoadingState';
 import Screen from '../components/common/Screen';
 import ScrollBody from '../components/common/ScrollBody';
+import StateMessage from '../components/common/StateMessage';
 import TopBar from '../components/common/TopBar';
 import WorkoutCard from '../components/common/WorkoutCard';
 import WorkoutEstimate from '../components/common/WorkoutEstimate';
@@ -35,7 +37,18 @@ export default function GenerateWod() {
             <TopBar title="Generate WOD" />
             <ScrollBody ref={scrollView}>
                 <CoachRequestFields request={request} onChange={updateRequest} />
-                {generation.isBusy && <LoadingState label="Your coach is planning…" />}
+                {generation.isBusy && (
+                    <View onLayout={revealResult}>
+                        <LoadingState label="Your coach is planning…" />
+                    </View>
+                )}
+                {!workout && !generation.isBusy && (
+                    <StateMessage
+                        icon={Sparkles}
+                        title="Your workout appears here"
+                        message="The coach fits the movements, reps and loads to your gear and time."
+                    />
+                )}
                 {workout && !generation.isBusy && (
                     <>
                         <View testID="generated-workout" onLayout={revealResult}>

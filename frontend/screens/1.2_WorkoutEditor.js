@@ -34,10 +34,11 @@ function EditorForm({ draftId, navigation }) {
     const linesError = form.formState.errors.lines;
 
     async function clearDraft() {
-        if (await confirmDraftReplacement())
+        if (await confirmDraftReplacement()) {
             useDraftStore.setState({
                 editorDraft: { id: nanoid(), values: null, isEdited: false },
             });
+        }
     }
 
     return (

@@ -37,8 +37,9 @@ function Lobby({ board, ownRow, isOffline }) {
     // The duel keeps no trace of an ended session, so the reason comes from its last known state.
     const [wasWaiting, setWasWaiting] = useState(isWaiting);
     if (session.isLive && wasWaiting !== isWaiting) setWasWaiting(isWaiting);
-    if (!session.isLive)
+    if (!session.isLive) {
         return <LobbyClosed duel={duel} session={session} wasWaiting={wasWaiting} />;
+    }
 
     return (
         <>
@@ -73,8 +74,9 @@ export default function LiveLobby({ route }) {
     const { shareCode } = route.params;
     const boardState = useBoard(shareCode);
     const ownRow = findRow(boardState.board, useProfile().id);
-    if (!boardState.board)
+    if (!boardState.board) {
         return <DuelPlaceholder shareCode={shareCode} boardState={boardState} title="Live lobby" />;
+    }
     if (!ownRow) return <RedirectToDuel shareCode={shareCode} />;
     return (
         <Screen>

@@ -27,10 +27,11 @@ export default function Leaderboard({ route }) {
     const { linkOrigin } = useServices();
     const [bodyHeight, setBodyHeight] = useState(0);
     const { board, isOffline } = boardState;
-    if (!board)
+    if (!board) {
         return (
             <DuelPlaceholder shareCode={shareCode} boardState={boardState} title="Leaderboard" />
         );
+    }
 
     const ownRow = profile && findRow(board, profile.id);
     const stageHeight = Math.round(bodyHeight * STAGE_HEIGHT_RATIO);

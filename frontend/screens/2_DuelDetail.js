@@ -26,6 +26,8 @@ export default function DuelDetail({ board, ownRow, isOffline }) {
     const { status, now } = session;
     const isHost = duel.hostId === ownRow.profileId;
     const isActive = isDuelActive(duel, now);
+    // Sharing is the next step for a new duel, so it goes above the workout.
+    const isAlone = board.participantCount === 1;
     const menu = useDuelMenu(duel, { canDelete: isHost && status === 'open' });
 
     return (
@@ -44,9 +46,10 @@ export default function DuelDetail({ board, ownRow, isOffline }) {
                     <OfflineNotice message="No connection. The clock works, and your score is sent later." />
                 )}
                 <OutboxNotice shareCode={duel.shareCode} />
+                {isActive && isAlone && <InviteCard duel={duel} />}
                 <WorkoutCard workout={duel.workout} loadUnit={loadUnit} />
                 {isActive && <WorkoutEstimate workout={duel.workout} />}
-                {isActive && <InviteCard duel={duel} />}
+                {isActive && !isAlone && <InviteCard duel={duel} />}
                 <ParticipantSection board={board} ownRow={ownRow} now={now} />
             </ScrollBody>
             <ActionBar>

@@ -6,15 +6,14 @@ import useScoreContext from '../hooks/useScoreContext';
 export default function ScoreEntry({ route }) {
     const { shareCode } = route.params;
     const context = useScoreContext(shareCode);
-    if (!context.workout)
-        return (
-            <DuelPlaceholder
-                shareCode={shareCode}
-                boardState={context.boardState}
-                title="Your score"
-            />
-        );
-    if (!context.attempt && !context.ownRow) return <RedirectToDuel shareCode={shareCode} />;
-    // The note of a posted score can arrive after the first render, and must reach the form.
+    const { attempt, ownRow, boardState } = context;
+    const hasNothingToEnter =
+        boardState.board && !attempt && (!ownRow || boardState.board.duel.status === 'closed');
+    if (hasNothingToEnter) return <RedirectToDuel shareCode={shareCode} />;
+    if (!context.workout || context.isAwaitingDetails) {
+        return <DuelPlaceholder shareCode={shareCode} boardState={boardState} title="Your score" />;
+    }
+
+    // A note edited on another device can arrive after the first render, and must reach the form.
     return <ScoreForm key={context.initialScore.note} context={context} />;
 }

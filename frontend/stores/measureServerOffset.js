@@ -10,8 +10,9 @@ export default async function measureServerOffset(profileId) {
     measuringProfileId = profileId;
     try {
         const samples = [];
-        while (samples.length < CLOCK_SAMPLE_COUNT)
+        while (samples.length < CLOCK_SAMPLE_COUNT) {
             samples.push(await sampleServerTime(profileId, getSteadyNow));
+        }
         useServerOffsetStore.setState({ offsetMs: estimateClockOffset(samples) });
     } catch (error) {
         console.warn('Server clock measurement failed.', error);

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent } from 'react';
 import useServices from '../hooks/useServices';
-import savePreferences from '../stores/savePreferences';
+import savePreferences, { sendUnsentPreferences } from '../stores/savePreferences';
 
 /**
  * Stores this device's UTC offset and notification token on `profile`. Neither write reacts to the
@@ -14,6 +14,7 @@ export default function useDeviceRegistration(profile) {
     });
 
     useEffect(() => {
+        sendUnsentPreferences();
         // dayjs returns -0 for UTC, which Firestore would store as a double.
         saveIfChanged('utcOffsetMin', dayjs().utcOffset() || 0);
     }, []);

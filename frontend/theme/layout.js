@@ -5,6 +5,7 @@ const layout = StyleSheet.create({
     fill: { flex: 1 },
     shrink: { flexShrink: 1 },
     row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    buttonRow: { flexDirection: 'row', gap: 8 },
     topAlignedRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
     wrappingRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: 8 },
     stack: { gap: 8 },

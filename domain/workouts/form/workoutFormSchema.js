@@ -38,8 +38,9 @@ function parseLine(line, loadUnit, reportError) {
 function parseRounds({ format, rounds, lines }, reportError) {
     if (format === AMRAP) return null;
     const typedRounds = parseQuantity(rounds);
-    if (typedRounds === null && rounds.trim() !== '')
+    if (typedRounds === null && rounds.trim() !== '') {
         reportError(['rounds'], 'Enter a whole number.');
+    }
     return typedRounds ?? inferRoundCount(lines);
 }
 

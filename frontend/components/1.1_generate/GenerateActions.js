@@ -27,7 +27,7 @@ export default function GenerateActions({ workout, generation }) {
             <Notice tone="danger" message={generation.errorMessage ?? creation.errorMessage} />
             {workout ? (
                 <>
-                    <View style={layout.row}>
+                    <View style={layout.buttonRow}>
                         <Button {...generateButton} tone="tonal" style={layout.fill} />
                         <Button
                             label="Edit"

@@ -20,8 +20,9 @@ export default function ActiveDuelList({ profileId }) {
         .sort((first, second) => first.duel.deadline - second.duel.deadline);
 
     if (boards.length === 0) {
-        if (isOffline)
+        if (isOffline) {
             return <OfflineState message="Your duels will show up when you’re back online." />;
+        }
         if (activeShareCodes?.length !== 0) return <LoadingState label="Loading your duels…" />;
         return <StateMessage icon={Swords} title="No duels yet — generate your first WOD." />;
     }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { getClockDigits } from '../../../domain/clock/clockDisplay';
 import formatCount from '../../../domain/text/formatCount';
 import useAttemptValue from '../../hooks/useAttemptValue';
@@ -13,7 +14,8 @@ const TAG_BY_PHASE = {
 };
 
 export default function AttemptCard({ attempt }) {
-    const digits = useAttemptValue(attempt, getClockDigits);
+    // Home stays mounted under the clock, and must not render on its ticks.
+    const digits = useAttemptValue(attempt, useIsFocused() ? getClockDigits : () => '--:--');
     const { phase, label, resumeAttempt } = useResumeAttempt(attempt);
     return (
         <ActivityCard

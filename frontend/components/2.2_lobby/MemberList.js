@@ -9,8 +9,9 @@ import SectionHeading from '../common/SectionHeading';
 import Tag from '../common/Tag';
 
 function MemberTag({ member, hasStarted }) {
-    if (hasStarted)
+    if (hasStarted) {
         return <Tag label={describeProgress(member)} tone={member.done ? 'success' : 'format'} />;
+    }
     return member.ready ? (
         <Tag label="Ready" tone="success" />
     ) : (

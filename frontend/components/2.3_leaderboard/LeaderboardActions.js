@@ -17,7 +17,7 @@ function OpenDuelActions({ duel, ownRow }) {
     const params = { shareCode: duel.shareCode };
     const undeliveredEntry = useUndeliveredEntry(duel.shareCode);
     return (
-        <View style={layout.row}>
+        <View style={layout.buttonRow}>
             {ownRow?.score || undeliveredEntry ? (
                 <Button
                     label="Edit your score"

@@ -11,8 +11,9 @@ import SectionHeading from '../common/SectionHeading';
 import Tag from '../common/Tag';
 
 function describeStanding({ rows: [leader] }, ownRow) {
-    if (ownRow?.rank)
+    if (ownRow?.rank) {
         return ownRow.rank === 1 ? 'You lead' : `You’re ${formatOrdinal(ownRow.rank)}`;
+    }
     return leader?.score ? `${leader.name} leads` : 'No scores yet';
 }
 

@@ -24,6 +24,7 @@ export default function InviteCard({ duel }) {
             <Button
                 label="Share link"
                 tone="go"
+                style={styles.share}
                 leadingIcon={Share2}
                 onPress={() => shareMessage(buildInviteMessage(duel, linkOrigin))}
             />
@@ -33,5 +34,6 @@ export default function InviteCard({ duel }) {
 
 const styles = StyleSheet.create({
     card: { justifyContent: 'space-between', paddingVertical: 10, paddingRight: 10 },
+    share: { paddingHorizontal: 16 },
     code: { letterSpacing: 1.5 },
 });

@@ -14,7 +14,7 @@ export default function ResultActions({ board }) {
     const openInEditor = useOpenInEditor();
     const shareResult = () => shareMessage(buildResultMessage(board, linkOrigin, getServerNow()));
     return (
-        <View style={layout.row}>
+        <View style={layout.buttonRow}>
             <Button label="Share result" tone="tonal" style={layout.fill} onPress={shareResult} />
             {profile && (
                 <Button

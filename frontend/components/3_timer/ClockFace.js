@@ -35,7 +35,7 @@ export default function ClockFace({ attempt, isPaused, width, height }) {
 }
 
 const styles = StyleSheet.create({
-    paused: { opacity: 0.55 },
+    paused: { opacity: 0.75 },
     track: {
         flexDirection: 'row',
         overflow: 'hidden',

@@ -1,7 +1,7 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import formatDuration from '../../../domain/time/formatDuration';
 import { FOR_TIME } from '../../../domain/workouts/constants';
 import { describeFormat } from '../../../domain/workouts/describeWorkout';
@@ -22,15 +22,16 @@ export default function ClockTopBar({ workout, scale, onClose }) {
     const cap = workout.format === FOR_TIME ? ` · cap ${formatDuration(workout.durationSec)}` : '';
     return (
         <View
-            style={[styles.row, { height: TOP_BAR_HEIGHT * scale, paddingHorizontal: 6 * scale }]}
+            style={[layout.row, { height: TOP_BAR_HEIGHT * scale, paddingHorizontal: 6 * scale }]}
         >
             <IconButton icon={X} label="Leave the clock" color="textInverse" onPress={onClose} />
-            <View role="heading" style={[styles.row, layout.fill]}>
-                <ClockText size={15 * scale} numberOfLines={1} style={layout.shrink}>
-                    {workout.title}
-                </ClockText>
-                <ClockText size={15 * scale}>{` · ${describeFormat(workout)}${cap}`}</ClockText>
-            </View>
+            <ClockText
+                role="heading"
+                size={15 * scale}
+                align="center"
+                numberOfLines={1}
+                style={layout.fill}
+            >{`${workout.title} · ${describeFormat(workout)}${cap}`}</ClockText>
             <IconButton
                 icon={isMuted ? VolumeOff : Volume2}
                 label={isMuted ? 'Turn sound on' : 'Turn sound off'}
@@ -40,7 +41,3 @@ export default function ClockTopBar({ workout, scale, onClose }) {
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-});

@@ -32,14 +32,17 @@ async function confirmAndSignOut() {
 
 export default function AccountActions() {
     // The session store signs out when the server marks the profile as being deleted.
-    const deletion = useAsyncAction(async () => {
-        if (await requestConfirmation(DELETION_WARNING)) await deleteAccount();
-    });
+    const deletion = useAsyncAction(deleteAccount);
+
+    async function confirmAndDelete() {
+        if (await requestConfirmation(DELETION_WARNING)) deletion.run();
+    }
+
     return (
         <>
             <SettingRow label="Sign out" onPress={confirmAndSignOut} />
             <Notice tone="danger" message={deletion.errorMessage} />
-            <SettingRow label="Delete account" color="danger" isLast onPress={deletion.run}>
+            <SettingRow label="Delete account" color="danger" isLast onPress={confirmAndDelete}>
                 {deletion.isBusy && <ActivityIndicator color={colors.danger} aria-hidden />}
             </SettingRow>
         </>

@@ -40,16 +40,14 @@ export default function BadgeGrid({ awards, wins }) {
                             >
                                 {describeStatus(code, awardTimes, wins)}
                             </AppText>
-                            {isLocked && (
-                                <AppText
-                                    variant="caption"
-                                    color="textSecondary"
-                                    align="center"
-                                    style={styles.rule}
-                                >
-                                    {rule}
-                                </AppText>
-                            )}
+                            <AppText
+                                variant="caption"
+                                color="textSecondary"
+                                align="center"
+                                style={styles.rule}
+                            >
+                                {rule}
+                            </AppText>
                         </Card>
                     </View>
                 );

@@ -13,8 +13,9 @@ const SWITCH_APPEARANCE = {
 
 function describeNotifications(notifier, { notifyEnabled, pushToken }) {
     if (!notifier) return 'Alerts are not set up in this build.';
-    if (notifyEnabled && pushToken === null)
+    if (notifyEnabled && pushToken === null) {
         return 'Allow notifications in your device’s settings.';
+    }
     return 'Joins, scores, lobbies and deadlines';
 }
 

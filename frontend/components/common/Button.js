@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 8,
-        paddingHorizontal: 14,
+        paddingHorizontal: 8,
         paddingVertical: 6,
         borderRadius: radii.button,
     },

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import layout from '../../theme/layout';
 import { colors, sizes } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import AppText from './AppText';
 
 const CHARACTER_WIDTH = 9.2;
@@ -31,7 +32,9 @@ export default function MovementRow({
             <AppText
                 variant="strong"
                 color={isMuted ? 'textSecondary' : 'action'}
-                style={[styles.quantity, { minWidth: quantityWidth }]}
+                style={{
+                    width: quantityWidth * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
+                }}
             >
                 {quantityLabel}
             </AppText>
@@ -53,7 +56,7 @@ export default function MovementRow({
 const styles = StyleSheet.create({
     row: { minHeight: sizes.touchTarget, paddingVertical: 8 },
     divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-    quantity: { maxWidth: '40%' },
+
     details: {
         flex: 1,
         flexDirection: 'row',

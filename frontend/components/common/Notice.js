@@ -33,7 +33,7 @@ export default function Notice({ tone = 'info', icon, message, actions = [] }) {
                 {actions.length > 0 && (
                     <View style={styles.actions}>
                         {actions.map((action) => (
-                            <TextButton key={action.label} color={text} {...action} />
+                            <TextButton key={action.label} color={text} isUnderlined {...action} />
                         ))}
                     </View>
                 )}
@@ -44,5 +44,11 @@ export default function Notice({ tone = 'info', icon, message, actions = [] }) {
 
 const styles = StyleSheet.create({
     notice: { padding: 12, borderRadius: radii.button },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, marginBottom: -10 },
+    actions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: 20,
+        marginTop: -8,
+        marginBottom: -12,
+    },
 });

@@ -27,5 +27,5 @@ export default function StateMessage({ icon: Icon, title, message, action }) {
 
 const styles = StyleSheet.create({
     state: { flexGrow: 1, gap: 10, paddingHorizontal: 28, paddingVertical: 24 },
-    action: { minWidth: 180, marginTop: 8 },
+    action: { minWidth: 180, paddingHorizontal: 20, marginTop: 8 },
 });

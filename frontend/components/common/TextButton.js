@@ -4,10 +4,21 @@ import { fonts } from '../../theme/typography';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
-export default function TextButton({ label, color = 'action', style, ...touchableProps }) {
+export default function TextButton({
+    label,
+    color = 'action',
+    isUnderlined = false,
+    style,
+    ...touchableProps
+}) {
     return (
         <Touchable style={[styles.button, style]} {...touchableProps}>
-            <AppText variant="label" color={color} align="center" style={styles.label}>
+            <AppText
+                variant="label"
+                color={color}
+                align="center"
+                style={[styles.label, isUnderlined && styles.underlined]}
+            >
                 {label}
             </AppText>
         </Touchable>
@@ -17,4 +28,5 @@ export default function TextButton({ label, color = 'action', style, ...touchabl
 const styles = StyleSheet.create({
     button: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
     label: { fontFamily: fonts.bold },
+    underlined: { textDecorationLine: 'underline' },
 });

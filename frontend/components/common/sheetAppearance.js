@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme/tokens';
+import { colors, MOTION_DURATION_MS, radii } from '../../theme/tokens';
 
 // The library's own background and handle announce themselves as sliders without a value.
 function SheetBackground({ style }) {
@@ -18,6 +18,7 @@ function SheetHandle() {
 const sheetAppearance = {
     backgroundComponent: SheetBackground,
     handleComponent: SheetHandle,
+    animationConfigs: { duration: MOTION_DURATION_MS },
     accessible: false,
     accessibilityRole: null,
     accessibilityLabel: null,

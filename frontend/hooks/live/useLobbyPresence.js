@@ -47,10 +47,11 @@ export default function useLobbyPresence({ board, session, profileId, isReady })
     }, [isWaiting, shareCode, sessionId, profileId, reportedIdsJson]);
 
     useEffect(() => {
-        if (isWaiting)
+        if (isWaiting) {
             writePresence({ shareCode, sessionId, profileId }, { ready: isReady }).catch(
                 ignoreRefusal,
             );
+        }
     }, [isWaiting, shareCode, sessionId, profileId, isReady]);
 
     const leaveIfWaiting = useEffectEvent(() => {

@@ -49,7 +49,10 @@ export const useClockCheckpointStore = createDeviceStore('clock', {
     steadyTime: 0,
     correctionMs: 0,
 });
-export const useProfileStore = createAccountStore('profile', { profile: null });
+export const useProfileStore = createAccountStore('profile', {
+    profile: null,
+    unsentPreferences: null,
+});
 export const useDuelCacheStore = createAccountStore('duels', { activeShareCodes: null, duels: {} });
 export const useAttemptStore = createAccountStore('attempts', { attempts: {}, scoreDrafts: {} });
 export const useOutboxStore = createAccountStore('outbox', { entries: {} });
