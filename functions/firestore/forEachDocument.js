@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 
 export const PAGE_SIZE = 100;
-const DEFAULT_CONCURRENCY = 10;
+const DEFAULT_CONCURRENCY = 50;
 
 // A cursor, unlike a repeated first page, moves past a document that still matches afterwards.
 async function* iterateDocuments(query) {

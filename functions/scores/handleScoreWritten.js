@@ -24,8 +24,8 @@ export default async function handleScoreWritten({ shareCode, data, notifier, no
 
     const isFirstSubmission = !data.before.exists;
     if (!isDuelFinal(duel)) {
-        await awardScoreBadges({ duel, score, now });
-        if (isFirstSubmission) await closeDuelOnce(duel, now);
+        const { isActive } = await awardScoreBadges({ duel, score, now });
+        if (isActive && isFirstSubmission) await closeDuelOnce(duel, now);
     }
     if (isFirstSubmission) await notifyScored({ duel, score, notifier, now });
 }

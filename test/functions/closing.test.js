@@ -1,5 +1,7 @@
 import { clearDatabase, dumpDatabase } from './support/isolatedProject.js';
-import { MAX_LINE_COUNT, MAX_PARTICIPANT_COUNT, MAX_WORKOUT_ROUNDS } from '../../domain/limits.js';
+import { Transaction } from 'firebase-admin/firestore';
+import { setTimeout } from 'node:timers/promises';
+import { MAX_PARTICIPANT_COUNT } from '../../domain/limits.js';
 import { createCappedResult, createFinishedResult } from '../../domain/scores/scoreResult.js';
 import { HOUR_MS } from '../../domain/time/units.js';
 import closeDuel from '../../functions/closing/closeDuel.js';
@@ -9,6 +11,7 @@ import runSweep from '../../functions/sweep/runSweep.js';
 import { buildForTimeWorkout } from '../support/fixtures.js';
 import countReads from './support/countReads.js';
 import createIds from './support/createIds.js';
+import createScoreWriter from './support/createScoreWriter.js';
 import {
     NOW,
     readCollection,
@@ -19,6 +22,7 @@ import {
     updateDocument,
 } from './support/documents.js';
 import { writeScore } from './support/events.js';
+import { buildLargestWorkout } from './support/requests.js';
 
 beforeEach(async () => {
     await clearDatabase();
@@ -174,6 +178,27 @@ test('the transaction leaves a duel open when someone joined after the count', a
     expect(await readStatus(duel)).toBe('open');
 });
 
+test('a score sent while the close is under way does not land unranked', async () => {
+    const [early, late] = [createScoreWriter(), createScoreWriter()];
+    const profileIds = [early.profileId, late.profileId];
+    await seedProfiles(profileIds);
+    const duel = await seedDuel(profileIds, { deadline: Date.now() + HOUR_MS });
+    await early.submitScore(duel);
+
+    // The close calls getAll after it has read the board and before it commits.
+    const { getAll } = Transaction.prototype;
+    let lateWrite;
+    jest.spyOn(Transaction.prototype, 'getAll').mockImplementationOnce(async function (...refs) {
+        lateWrite = Promise.allSettled([late.submitScore(duel)]);
+        await Promise.race([lateWrite, setTimeout(500)]);
+        return getAll.apply(this, refs);
+    });
+    await closeDuel(duel.id, duel.deadline);
+
+    expect(await lateWrite).toMatchObject([{ status: 'rejected' }]);
+    expect(await readCollection(`${duel.path}/scores`)).toHaveLength(1);
+});
+
 test('a deleted duel is never closed', async () => {
     const duel = await seedDuel(['ana', 'ben']);
     const events = [await writeScore(duel, 'ana'), await writeScore(duel, 'ben')];
@@ -241,19 +266,9 @@ test('concurrent handlers of 50 scores close the duel once, at no more than 8 re
 });
 
 test('an overfull duel with the largest workout closes', async () => {
-    const line = {
-        name: 'x'.repeat(40),
-        quantity: 8,
-        quantities: Array(MAX_WORKOUT_ROUNDS).fill(8),
-        unit: 'reps',
-    };
-    const workout = buildForTimeWorkout({
-        rounds: MAX_WORKOUT_ROUNDS,
-        lines: Array(MAX_LINE_COUNT).fill(line),
-    });
     const profileIds = createIds('athlete', MAX_PARTICIPANT_COUNT + 10);
     await seedProfiles(profileIds);
-    const duel = await seedDuel(profileIds, { workout });
+    const duel = await seedDuel(profileIds, { workout: buildLargestWorkout() });
     await seedScores(duel, Object.fromEntries(profileIds.map((id, index) => [id, index + 1])));
     await closeDuel(duel.id, NOW);
 

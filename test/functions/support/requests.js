@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import * as limits from '../../../domain/limits.js';
 import { buildForTimeWorkout } from '../../support/fixtures.js';
 
 export function buildDuelRequest(overrides) {
@@ -13,4 +14,11 @@ export function buildGenerationRequest(overrides) {
         durationSec: 720,
         ...overrides,
     };
+}
+
+export function buildLargestWorkout() {
+    const rounds = limits.MAX_WORKOUT_ROUNDS;
+    const name = 'x'.repeat(limits.MAX_MOVEMENT_NAME_LENGTH);
+    const line = { name, quantity: 8, quantities: Array(rounds).fill(8), unit: 'reps' };
+    return buildForTimeWorkout({ rounds, lines: Array(limits.MAX_LINE_COUNT).fill(line) });
 }
