@@ -24,14 +24,19 @@ export default function createClient() {
     return { auth, firestore, callFunction };
 }
 
-/** Creates a client that is signed in to a new account with a profile. */
-export async function createAthleteClient() {
+/** Creates a client that is signed in to a new account, which has no profile yet. */
+export async function createSignedInClient() {
     const client = createClient();
-    const name = `Athlete ${randomUUID().slice(0, 8)}`;
     const email = `${randomUUID()}@example.com`;
     const { user } = await createUserWithEmailAndPassword(client.auth, email, randomUUID());
+    return { ...client, email, uid: user.uid, profileId: getProfileId(user.uid) };
+}
+
+export async function createAthleteClient() {
+    const client = await createSignedInClient();
+    const name = `Athlete ${randomUUID().slice(0, 8)}`;
     await client.callFunction('createProfile', { displayName: name, utcOffsetMin: 0 });
-    return { ...client, name, email, uid: user.uid, profileId: getProfileId(user.uid) };
+    return { ...client, name };
 }
 
 export async function closeClients() {

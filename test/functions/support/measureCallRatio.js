@@ -1,3 +1,5 @@
+import { getMedian } from '../../bench/support/statistics.js';
+
 const WARM_UP_COUNT = 2;
 
 async function measureMs(run) {
@@ -5,9 +7,6 @@ async function measureMs(run) {
     await run();
     return performance.now() - startTime;
 }
-
-const getMedian = (values) =>
-    values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];
 
 /**
  * Resolves to the median time of the callable `name` over that of emptyCallable, called in turns.
