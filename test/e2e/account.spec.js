@@ -8,6 +8,7 @@ import {
 import { PROJECT_ID } from '../../dev/projectSettings.js';
 import { authUrl } from '../../dev/runner/environment.js';
 import { createAmrapResult } from '../../domain/scores/scoreResult.js';
+import { getProfileRef } from '../../functions/database.js';
 import {
     fillFields,
     findButton,
@@ -22,7 +23,7 @@ import {
     submitSignIn,
     submitSignUp,
 } from './support/actions.js';
-import { dropRequests } from './support/networkFaults.js';
+import { dropRequests, FIRESTORE_ANY, restoreNetwork } from './support/networkFaults.js';
 import { expect, test } from './support/test.js';
 
 test('the sign-in survives a restart', async ({ page }) => {
@@ -102,6 +103,20 @@ test('the load unit changes how a duel reads', async ({ page }) => {
     await openTab(page, 'Home');
     await openDuelFromHome(page, duel);
     await expect(findText(page, '53/35 lb')).toBeVisible();
+});
+
+test('a setting changed offline is sent after a restart', async ({ page }) => {
+    const athlete = await createTestAthlete('Mika');
+    await signIn(page, athlete);
+    await openTab(page, 'Profile');
+    await dropRequests(page, FIRESTORE_ANY);
+    await page.getByRole('radio', { name: 'lb' }).click();
+    await page.goto('about:blank');
+    await restoreNetwork(page);
+    await page.goto('/');
+    await expect
+        .poll(async () => (await getProfileRef(athlete.profileId).get()).get('loadUnit'))
+        .toBe('lb');
 });
 
 test('a deleted account is signed out, and its win stays as "Former athlete"', async ({ page }) => {

@@ -120,7 +120,9 @@ test('a long board shows its top ten and links to the rest', async ({ page }) =>
     await waitForApp(page);
     await expect(findByTestId(page, 'ranking-row')).toHaveCount(10);
     await pressButton(page, 'See all 12');
-    await expect(findByTestId(page, 'standings')).toContainText('Athlete 12');
+    await findByTestId(page, 'standings').getByText('Athlete 4').hover();
+    await page.mouse.wheel(0, 2000);
+    await expect(findText(page, 'Athlete 12')).toBeInViewport();
 });
 
 for (const [renderer, javaScriptEnabled] of [

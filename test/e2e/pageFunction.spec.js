@@ -1,6 +1,7 @@
 import { createTestDuel, updateStoredDuel } from '../support/emulatorData.js';
 import fc from 'fast-check';
-import { STACK_PATHS, TAB_PATHS } from '../../domain/appPaths.js';
+import { FAVICON_PATH, STACK_PATHS, TAB_PATHS } from '../../domain/appPaths.js';
+import { waitForOfflineSupport } from './support/clockActions.js';
 import { expect, test } from './support/test.js';
 
 test('a duel page is private to caches, search engines and referrers', async ({ request }) => {
@@ -74,4 +75,32 @@ test('1,000 seeded bad codes each get a 404', async ({ request }) => {
     for (const code of fc.sample(badCodes, { seed: 321, numRuns: 1000 })) {
         expect((await request.get(`/d/${code}`)).status(), code).toBe(404);
     }
+});
+
+test.describe('with the service worker active', () => {
+    test.use({ serviceWorkers: 'allow' });
+
+    test('a deleted duel is not served from a cache', async ({ page }) => {
+        const duel = await createTestDuel();
+        await page.goto(duel.path);
+        await waitForOfflineSupport(page);
+        await page.reload();
+        await updateStoredDuel(duel, { status: 'deleted' });
+        expect((await page.reload()).status()).toBe(404);
+    });
+
+    test('a new release deletes the previous release’s files', async ({ page }) => {
+        const oldScriptUrl = '/_expo/static/js/web/previous-release.js';
+        await page.goto(FAVICON_PATH);
+        await page.evaluate(async (url) => {
+            const cache = await caches.open(`workbox-precache-v2-${location.origin}/`);
+            await cache.put(url, new Response(''));
+        }, oldScriptUrl);
+
+        await page.goto('/');
+        await waitForOfflineSupport(page);
+        await expect
+            .poll(() => page.evaluate((url) => caches.match(url).then(Boolean), oldScriptUrl))
+            .toBe(false);
+    });
 });

@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 // Covered screens stay in the document, so text and test id lookups keep only visible elements.
 export const findText = (page, text) => page.getByText(text).filter({ visible: true });
 export const findByTestId = (page, testId) => page.getByTestId(testId).filter({ visible: true });
@@ -29,7 +27,7 @@ export async function submitSignUp(page, { name, email, password }) {
 export async function signIn(page, athlete) {
     await page.goto('/sign-in');
     await submitSignIn(page, athlete);
-    await expect(findButton(page, 'Generate WOD')).toBeVisible();
+    await findButton(page, 'Generate WOD').waitFor();
 }
 
 export async function signOut(page) {
@@ -39,7 +37,7 @@ export async function signOut(page) {
 
 export async function openDuelFromHome(page, duel) {
     await page.getByRole('button', { name: duel.workout.title }).click();
-    await expect(findButton(page, 'Share link')).toBeVisible();
+    await findButton(page, 'Share link').waitFor();
 }
 
 export async function openDuelAs(page, athlete, duel) {
