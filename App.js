@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashScreen from './frontend/components/common/CrashScreen';
 import DialogHost from './frontend/components/common/DialogHost';
@@ -17,6 +18,9 @@ import { syncStoresWithStorage } from './frontend/stores/persistence/persistedSt
 import { useProfile, useSessionStatus, watchSession } from './frontend/stores/sessionStore';
 import AccountSync from './frontend/sync/AccountSync';
 import ReducedMotionContext from './frontend/theme/ReducedMotionContext';
+
+// Android would mirror this English interface under a right-to-left system language.
+const LEFT_TO_RIGHT = Platform.select({ android: { direction: 'ltr' } });
 
 SplashScreen.preventAutoHideAsync();
 
@@ -52,7 +56,7 @@ export default function App({ services, children }) {
     return (
         <ServicesContext value={services}>
             <ReducedMotionContext value={isMotionReduced}>
-                <SafeAreaProvider>
+                <SafeAreaProvider style={LEFT_TO_RIGHT}>
                     <KeyboardProvider>
                         <ErrorBoundary
                             FallbackComponent={CrashScreen}

@@ -37,17 +37,7 @@ if (missingNames.length > 0) {
     );
 }
 
-// Metro's cache holds inlined settings, so a release build starts without it.
-await runExpo([
-    'export',
-    '--clear',
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--output-dir',
-    'dist',
-]);
+await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', 'dist']);
 await exportWebBuild({
     projectDirectory: ROOT_DIRECTORY,
     buildDirectory: resolveFromRoot('dist/web'),

@@ -14,6 +14,12 @@ export const SOURCE_BY_FAMILY = {
     [fontNames.led]: 'dseg/fonts/DSEG7-Classic/DSEG7Classic-Bold.woff2',
 };
 
+const LICENSE_SOURCES = [
+    '@expo-google-fonts/outfit/LICENSE_FONT',
+    '@expo-google-fonts/poppins/LICENSE_FONT',
+    'dseg/DSEG-LICENSE.txt',
+];
+
 // Inclusive code point ranges. A browser downloads the second subset only when a text needs it.
 const SUBSETS = [
     [
@@ -30,8 +36,10 @@ const listCharacters = ([first, last]) =>
     String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
 const formatRange = ([first, last]) => `U+${first.toString(16)}-${last.toString(16)}`;
 
+const readPackageFile = (source) => readFile(resolveFromRoot('node_modules', source));
+
 async function createFaces(family, source) {
-    const font = await readFile(resolveFromRoot('node_modules', source));
+    const font = await readPackageFile(source);
     // DSEG is already small, and its licence reserves its name for unmodified copies.
     if (family === fontNames.led) return [{ data: font, ranges: SUBSETS[0] }];
     return Promise.all(
@@ -47,6 +55,9 @@ async function createFaces(family, source) {
 /** Writes content-hashed WOFF2 files under `publicDirectory`, and returns their @font-face rules. */
 export default async function writeWebFonts(publicDirectory) {
     await mkdir(path.join(publicDirectory, 'fonts'));
+    const licenses = await Promise.all(LICENSE_SOURCES.map(readPackageFile));
+    await writeFile(path.join(publicDirectory, 'fonts/licenses.txt'), licenses.join('\n\n'));
+
     const rules = [];
     for (const [family, source] of Object.entries(SOURCE_BY_FAMILY)) {
         for (const { data, ranges } of await createFaces(family, source)) {

@@ -29,4 +29,5 @@ export default async function startMetro({ isLan, publicHost }) {
     await waitForLine(subprocess.stdout, 'Waiting on');
     await warmWebBundle();
     subprocess.stdout.pipe(process.stdout);
+    if (isLan) console.log(`In Expo Go for SDK 57, open exp://${publicHost}:${ports.app}`);
 }

@@ -50,6 +50,7 @@ export default function AppNavigator({ ignoresLaunchLink, onReady }) {
             ref={navigationRef}
             linking={linking}
             theme={THEME}
+            direction="ltr"
             documentTitle={DOCUMENT_TITLE}
             onReady={handleReady}
         >

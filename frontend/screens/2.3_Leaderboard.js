@@ -57,6 +57,7 @@ export default function Leaderboard({ route }) {
                             board={board}
                             ownRow={ownRow}
                             isOffline={isOffline}
+                            stageHeight={stageHeight}
                             collapsedHeight={bodyHeight - stageHeight}
                         />
                     </GestureHandlerRootView>

@@ -6,6 +6,9 @@ import { useDuelCacheStore } from './persistence/persistedStores';
 export const useCachedDuel = (shareCode) => useDuelCacheStore((state) => state.duels[shareCode]);
 
 export function cacheDuel(shareCode, cachedDuel) {
+    // Most duels are unchanged at startup, and each save writes all of them.
+    const previous = useDuelCacheStore.getState().duels[shareCode];
+    if (JSON.stringify(previous) === JSON.stringify(cachedDuel)) return;
     useDuelCacheStore.setState(({ duels }) => ({ duels: { ...duels, [shareCode]: cachedDuel } }));
 }
 

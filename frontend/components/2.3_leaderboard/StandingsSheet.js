@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { watchScoreDetails } from '../../../backend/data';
 import useSubscription from '../../hooks/useSubscription';
 import layout from '../../theme/layout';
@@ -9,9 +9,10 @@ import sheetAppearance from '../common/sheetAppearance';
 import MovingRow from './MovingRow';
 import StandingsHeader from './StandingsHeader';
 
+const LIST_PADDING = 12;
 const LARGE_TEXT_ROW_HEIGHT = 72;
 
-export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeight }) {
+export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeight, stageHeight }) {
     const { shareCode, workout } = board.duel;
     const { data: scoreDetails } = useSubscription(watchScoreDetails, ownRow && { shareCode });
     const detailsByProfileId = useMemo(
@@ -21,6 +22,10 @@ export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeig
     const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
     const rowHeight =
         useWindowDimensions().fontScale > 1.3 ? LARGE_TEXT_ROW_HEIGHT : RANKING_ROW_HEIGHT;
+
+    // A wheel or keyboard scrolls without expanding the sheet, whose lower part is then off screen.
+    const [snapIndex, setSnapIndex] = useState(0);
+    const paddingBottom = LIST_PADDING + (snapIndex === 0 ? stageHeight : 0);
 
     const renderRow = ({ item: row, index }) => (
         <MovingRow
@@ -38,6 +43,7 @@ export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeig
             snapPoints={snapPoints}
             enableDynamicSizing={false}
             animateOnMount={false}
+            onChange={setSnapIndex}
         >
             <StandingsHeader board={board} ownRow={ownRow} isOffline={isOffline} />
             <BottomSheetFlatList
@@ -52,12 +58,8 @@ export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeig
                 })}
                 initialNumToRender={12}
                 windowSize={5}
-                contentContainerStyle={StyleSheet.flatten([layout.column, styles.list])}
+                contentContainerStyle={[layout.column, { paddingBottom }]}
             />
         </BottomSheet>
     );
 }
-
-const styles = StyleSheet.create({
-    list: { paddingBottom: 12 },
-});

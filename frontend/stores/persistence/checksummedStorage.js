@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { hashText } from '../../../domain/profiles/profileIds';
+import CRC32 from 'crc-32';
 import { showToast } from '../toastStore';
 
 const CHECKSUM_LENGTH = 8;
 
-const computeChecksum = (json) => hashText(json).slice(0, CHECKSUM_LENGTH);
+const computeChecksum = (json) =>
+    (CRC32.str(json) >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
 
 async function readVerifiedItem(key) {
     const storedValue = await AsyncStorage.getItem(key);
