@@ -1,4 +1,6 @@
-const transform = { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] };
+const createTransform = (babelOptions) => ({
+    '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], ...babelOptions }],
+});
 
 // These packages publish only ES modules or untranspiled source.
 const TRANSPILED_PACKAGES = [
@@ -15,10 +17,19 @@ const TRANSPILED_PACKAGES = [
     'p-map',
     'standard-navigation',
 ];
+// The LED font, and the parts of Firebase that are ES modules under React Native.
+const TRANSPILED_PHONE_PACKAGES = [
+    ...TRANSPILED_PACKAGES,
+    'dseg',
+    'firebase/',
+    '@firebase/(?!auth/)',
+];
+
+const createIgnorePatterns = (packages) => [`/node_modules/(?!${packages.join('|')})`];
 
 const sharedConfig = {
-    transform,
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    transform: createTransform(),
+    transformIgnorePatterns: createIgnorePatterns(TRANSPILED_PACKAGES),
     modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache|functions/lib)/'],
 };
 
@@ -40,8 +51,19 @@ function createScreenProject(platform) {
         ...sharedConfig,
         displayName: platform,
         preset: `jest-expo/${platform}`,
+        transform: createTransform({
+            // As in the preset's own transform: Expo inlines `platform` as process.env.EXPO_OS.
+            caller: { name: 'metro', bundler: 'jest', platform },
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+        }),
+        transformIgnorePatterns: createIgnorePatterns(TRANSPILED_PHONE_PACKAGES),
         testMatch: ['<rootDir>/test/screens/**/*.test.js'],
-        setupFilesAfterEnv: ['<rootDir>/test/screens/support/mockNativeModules.js'],
+        fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-12T12:00:00Z') },
+        clearMocks: true,
+        setupFilesAfterEnv: [
+            '<rootDir>/test/screens/support/mockNativeModules.js',
+            '<rootDir>/test/screens/support/mockBackendModules.js',
+        ],
     };
 }
 
