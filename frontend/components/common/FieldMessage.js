@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 import AppText from './AppText';
+import useAnnouncement from './useAnnouncement';
 
 /** Shows `error` if there is one, otherwise `hint`. */
 export default function FieldMessage({ error, hint }) {
+    useAnnouncement(error);
     if (!error && !hint) return null;
     return (
         <AppText

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import layout from '../../theme/layout';
 import { colors, radii } from '../../theme/tokens';
 import AppText from './AppText';
 import TextButton from './TextButton';
+import useAnnouncement from './useAnnouncement';
 
 const TONES = {
     info: { fill: 'actionTint', text: 'action', icon: Info },
@@ -15,11 +15,7 @@ const TONES = {
 
 /** Renders nothing without a `message`. Each of `actions` is `{ label, onPress }`. */
 export default function Notice({ tone = 'info', icon, message, actions = [] }) {
-    // A phone's screen reader does not announce the alert role by itself.
-    useEffect(() => {
-        if (message && tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
-    }, [message, tone]);
-
+    useAnnouncement(tone === 'danger' ? message : null);
     if (!message) return null;
     const { fill, text } = TONES[tone];
     const Icon = icon ?? TONES[tone].icon;

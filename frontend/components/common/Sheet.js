@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,8 +12,16 @@ import TextButton from './TextButton';
 /** A modal bottom sheet as tall as its content. Mount it to open it. */
 export default function Sheet({ title, onClose, children }) {
     const { top, bottom } = useSafeAreaInsets();
+    // The library passes an array to StyleSheet.compose, which takes only two styles.
+    const contentStyle = StyleSheet.flatten([
+        layout.column,
+        styles.content,
+        { paddingBottom: bottom + 24 },
+    ]);
+    const isFocused = useIsFocused();
     return (
         <Modal
+            visible={isFocused}
             transparent
             statusBarTranslucent
             navigationBarTranslucent
@@ -32,13 +41,7 @@ export default function Sheet({ title, onClose, children }) {
                     topInset={top + 24}
                     onClose={onClose}
                 >
-                    <BottomSheetScrollView
-                        contentContainerStyle={[
-                            layout.column,
-                            styles.content,
-                            { paddingBottom: bottom + 24 },
-                        ]}
-                    >
+                    <BottomSheetScrollView contentContainerStyle={contentStyle}>
                         <SectionHeading title={title}>
                             <TextButton label="Done" onPress={onClose} />
                         </SectionHeading>
