@@ -50,6 +50,7 @@ export default defineConfig([
             'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
+            curly: ['error', 'multi-line'],
             'no-shadow': 'error',
             'prefer-const': 'error',
         },

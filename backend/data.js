@@ -11,7 +11,7 @@ function defineAction(name) {
 /**
  * A watcher takes `(params, onUpdate)` and returns its unsubscribe function. `onUpdate` receives
  * `{ data, isOffline: false }`, or `{ isOffline: true }` while the server is unreachable. `data` is
- * null when the server reports the document as missing or denies the read.
+ * null when the server reports the document as missing, or denies the read (`isDenied`).
  */
 function defineWatcher(name) {
     return (params, onUpdate) => {
@@ -51,6 +51,7 @@ export const updatePreferences = defineAction('updatePreferences');
 export const watchActiveShareCodes = defineWatcher('watchActiveShareCodes');
 export const watchDuel = defineWatcher('watchDuel');
 export const watchParticipants = defineWatcher('watchParticipants');
+export const watchTopRows = defineWatcher('watchTopRows');
 export const joinDuel = defineAction('joinDuel');
 export const deleteDuel = defineAction('deleteDuel');
 

@@ -1,4 +1,5 @@
 import { serverTimestamp } from 'firebase/firestore';
+import createParticipant from '../../domain/duels/createParticipant';
 import { MAX_PARTICIPANT_COUNT } from '../../domain/limits';
 import commitOnline from '../firestore/commitOnline';
 import { getDuelRef } from '../firestore/database';
@@ -10,13 +11,6 @@ export default function joinDuel(shareCode, profile) {
     const participantRef = getDuelRef(shareCode, 'participants', profile.id);
     return commitOnline(async (transaction) => {
         if ((await transaction.get(participantRef)).exists()) return;
-        transaction.set(participantRef, {
-            profileId: profile.id,
-            name: profile.displayName,
-            joinedAt: serverTimestamp(),
-            active: true,
-            badges: [],
-            finalRank: null,
-        });
+        transaction.set(participantRef, createParticipant(profile, serverTimestamp()));
     }, DENIED_MESSAGE);
 }

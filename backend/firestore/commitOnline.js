@@ -3,7 +3,7 @@ import { database } from './database';
 
 /**
  * Runs `applyWrites` in a transaction, which fails when offline. A plain write would be queued and
- * applied long after the athlete gave up. `deniedMessage` is shown if the rules refuse it.
+ * applied on a later reconnect. `deniedMessage` is shown if the rules refuse it.
  */
 export default async function commitOnline(applyWrites, deniedMessage) {
     try {

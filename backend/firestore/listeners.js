@@ -19,8 +19,9 @@ function watchSource(source, readData, { onUpdate, onError }) {
 
     function handleError(error) {
         clearTimeout(offlineTimer);
-        if (error.code === 'permission-denied') onUpdate({ data: null, isOffline: false });
-        else onError(error);
+        if (error.code === 'permission-denied') {
+            onUpdate({ data: null, isOffline: false, isDenied: true });
+        } else onError(error);
     }
 
     const unsubscribe = onSnapshot(

@@ -3,6 +3,7 @@ export { default as joinDuel } from '../duels/joinDuel';
 export { default as watchActiveShareCodes } from '../duels/watchActiveShareCodes';
 export { default as watchDuel } from '../duels/watchDuel';
 export { default as watchParticipants } from '../duels/watchParticipants';
+export { default as watchTopRows } from '../duels/watchTopRows';
 export { default as closeLobby } from '../live/closeLobby';
 export { default as leaveLobby } from '../live/leaveLobby';
 export { default as openLobby } from '../live/openLobby';

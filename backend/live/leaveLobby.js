@@ -1,6 +1,9 @@
-import { deleteDoc } from 'firebase/firestore';
-import { getDuelRef } from '../firestore/database';
+import { writeBatch } from 'firebase/firestore';
+import { database, getDuelRef } from '../firestore/database';
 
 export default function leaveLobby({ shareCode, profileId }) {
-    return deleteDoc(getDuelRef(shareCode, 'presence', profileId));
+    return writeBatch(database)
+        .delete(getDuelRef(shareCode, 'presence', profileId))
+        .delete(getDuelRef(shareCode, 'heartbeats', profileId))
+        .commit();
 }

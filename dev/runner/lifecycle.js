@@ -15,7 +15,7 @@ export async function shutDown(exitCode) {
     process.exit(exitCode);
 }
 
-export function abortWithError(error) {
+function abortWithError(error) {
     if (isShuttingDown) return;
     console.error(error instanceof SetupError ? error.message : (error.shortMessage ?? error));
     shutDown(1);

@@ -1,6 +1,7 @@
 import '../runner/environment.js';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
+import createParticipant from '../../domain/duels/createParticipant.js';
 import getSortKey from '../../domain/scores/getSortKey.js';
 import { adminApp, database, getDuelRef } from '../../functions/database.js';
 import createDuel from '../../functions/duels/createDuel.js';
@@ -54,14 +55,7 @@ export async function addEntries(duel, entries) {
     for (const entry of entries) {
         const { profileId, name } = entry.athlete;
         if (profileId !== duel.hostId) {
-            const participant = {
-                profileId,
-                name,
-                joinedAt: new Date(),
-                active: true,
-                badges: [],
-                finalRank: null,
-            };
+            const participant = createParticipant({ id: profileId, displayName: name }, new Date());
             batch.set(getDuelRef(duel.id).collection('participants').doc(profileId), participant);
         }
         if (entry.result) writeScore(batch, duel, entry);

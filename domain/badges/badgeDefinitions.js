@@ -1,3 +1,5 @@
+export const REQUIRED_WINS = { 'first-win': 1, 'five-wins': 5 };
+
 const BADGE_DEFINITIONS = [
     { code: 'first-win', title: 'First win', rule: 'Win a duel.' },
     {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../time/units.js';
 
-export const getDurationMs = (attempt) => attempt.workout.durationSec * SECOND_MS;
+const getDurationMs = (attempt) => attempt.workout.durationSec * SECOND_MS;
 
 /** Returns the time on the clock: negative before the start, and never above the duration. */
 export function getElapsedMs(attempt, now) {

@@ -17,6 +17,18 @@ export function findDisconnectedIds(heartbeats, now) {
         .map(({ profileId }) => profileId);
 }
 
+/** Returns the athletes that the host reported in session `sessionId`. `hostHeartbeat` may be null. */
+export function getReportedIds(hostHeartbeat, sessionId) {
+    return hostHeartbeat && hostHeartbeat.sessionId === sessionId
+        ? hostHeartbeat.disconnectedIds
+        : [];
+}
+
+/** Heartbeats stop at the start, so any progress proves that an athlete has reconnected. */
+export function isConnected({ profileId, rounds, done }, disconnectedIds) {
+    return rounds > 0 || done || !disconnectedIds.includes(profileId);
+}
+
 function compareProgress(first, second) {
     if (first.finishSec === second.finishSec) return second.rounds - first.rounds;
     return (first.finishSec ?? Infinity) - (second.finishSec ?? Infinity);
@@ -25,11 +37,12 @@ function compareProgress(first, second) {
 /** Returns the connected athletes' presence with their names, furthest ahead first. */
 export function listMembers({ rows, presence, disconnectedIds }) {
     const nameByProfileId = new Map(rows.map(({ profileId, name }) => [profileId, name]));
-    // Heartbeats stop at the start, so any progress proves that an athlete has reconnected.
-    const isConnected = ({ profileId, rounds, done }) =>
-        rounds > 0 || done || !disconnectedIds.includes(profileId);
+
     return presence
-        .filter((member) => nameByProfileId.has(member.profileId) && isConnected(member))
+        .filter(
+            (member) =>
+                nameByProfileId.has(member.profileId) && isConnected(member, disconnectedIds),
+        )
         .map((member) => ({ ...member, name: nameByProfileId.get(member.profileId) }))
         .sort(compareProgress);
 }

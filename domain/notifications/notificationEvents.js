@@ -1,6 +1,6 @@
 import { formatTimeLeft } from '../duels/deadline.js';
-import { hashText } from '../profiles/profileIds.js';
 import formatScore from '../scores/formatScore.js';
+import hashText from '../text/hashText.js';
 
 // A replayed trigger derives the same id. Hashing keeps profile ids out of the stored key.
 function buildEvent(type, duel, idParts, body) {

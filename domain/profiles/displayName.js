@@ -1,5 +1,5 @@
 import { MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH } from '../limits.js';
-import { hashText } from './profileIds.js';
+import hashText from '../text/hashText.js';
 
 // U+2800 is the blank Braille cell, which Unicode does not classify as ignorable.
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Cf}\p{Cs}\p{Co}\p{Default_Ignorable_Code_Point}\u2800]/u;

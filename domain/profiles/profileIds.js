@@ -1,7 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
-export const hashText = (text) => bytesToHex(sha256(utf8ToBytes(text)));
+import hashText from '../text/hashText.js';
 
 /** firestore.rules derives the same id, which proves ownership with no read and no stored uid. */
 export function getProfileId(uid) {

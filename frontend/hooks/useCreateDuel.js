@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 import { createDuel } from '../../backend/callables';
-import { hashText } from '../../domain/profiles/profileIds';
+import hashText from '../../domain/text/hashText';
 import { useDraftStore } from '../stores/persistence/persistedStores';
+import { isCurrentAccount, useProfile } from '../stores/sessionStore';
+import { showToast } from '../stores/toastStore';
 import useAsyncAction from './useAsyncAction';
 
 /** Creates a duel from a workout and opens it. `draftKey` names the draft that this consumes. */
 export default function useCreateDuel(draftKey) {
     const navigation = useNavigation();
+    const profile = useProfile();
     return useAsyncAction(async (workout) => {
         useDraftStore.setState(({ requestNonce }) => ({ requestNonce: requestNonce ?? nanoid() }));
         const { requestNonce, duelSettings } = useDraftStore.getState();
@@ -16,6 +19,11 @@ export default function useCreateDuel(draftKey) {
         const requestId = hashText(requestNonce + JSON.stringify(request));
 
         const { shareCode } = await createDuel({ ...request, requestId });
+        if (!isCurrentAccount(profile.id)) return;
+        if (!navigation.isFocused()) {
+            showToast({ title: 'Your duel is ready', message: workout.title });
+            return;
+        }
         navigation.reset({
             index: 1,
             routes: [{ name: 'Root' }, { name: 'Duel', params: { shareCode } }],

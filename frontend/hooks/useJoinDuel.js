@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { joinDuel } from '../../backend/data';
+import { clearPendingJoin, setPendingJoin } from '../stores/pendingJoin';
 import { useDeviceStore } from '../stores/persistence/persistedStores';
 import { useProfile, useSessionStore } from '../stores/sessionStore';
 import useAsyncAction from './useAsyncAction';
-
-const clearPendingJoin = () => useDeviceStore.setState({ pendingJoinCode: null });
 
 /** Joins `shareCode`. The request is saved first, so it survives sign-up and a restart. */
 export default function useJoinDuel(shareCode) {
@@ -35,7 +34,7 @@ export default function useJoinDuel(shareCode) {
 
     function requestJoin() {
         if (!profile) navigation.navigate('SignUp');
-        useDeviceStore.setState({ pendingJoinCode: shareCode });
+        setPendingJoin(shareCode);
     }
 
     return { requestJoin, isBusy, errorMessage };

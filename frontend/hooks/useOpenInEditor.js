@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 import { switchLoadUnit, toWorkoutFormValues } from '../../domain/workouts/form/workoutFormValues';
 import { requestConfirmation } from '../stores/dialogStore';
-import { useDraftStore, useProfileStore } from '../stores/persistence/persistedStores';
+import { useDraftStore } from '../stores/persistence/persistedStores';
 
 export async function confirmDraftReplacement() {
     if (!useDraftStore.getState().editorDraft?.isEdited) return true;
@@ -14,16 +14,16 @@ export async function confirmDraftReplacement() {
     });
 }
 
-/** Returns a function that opens a copy of a workout in the editor, in the athlete's load unit. */
+/** Returns a function that opens a copy of a workout in the editor, in `loadUnit`. */
 export default function useOpenInEditor() {
     const navigation = useNavigation();
-    return async (workout) => {
+    return async (workout, loadUnit = workout.loadUnit) => {
         if (!(await confirmDraftReplacement())) return;
-        const values = switchLoadUnit(
-            toWorkoutFormValues(workout),
-            useProfileStore.getState().profile.loadUnit,
-        );
-        useDraftStore.setState({ editorDraft: { id: nanoid(), values, isEdited: false } });
+        const values = switchLoadUnit(toWorkoutFormValues(workout), loadUnit);
+        useDraftStore.setState({
+            editorDraft: { id: nanoid(), values, isEdited: false },
+            requestNonce: null,
+        });
         navigation.navigate('WorkoutEditor', undefined, { pop: true });
     };
 }

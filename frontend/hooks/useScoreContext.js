@@ -28,7 +28,8 @@ export default function useScoreContext(shareCode) {
         result: pickResult(ownRow.score),
         mode: ownRow.score.mode,
     };
-    const previousScore = queuedScore ?? postedScore ?? null;
+    const isPostedCurrent = postedScore && queuedScore?.state !== 'pending';
+    const previousScore = isPostedCurrent ? postedScore : queuedScore;
     const clockScore = attempt && {
         result: getAttemptResult(attempt),
         note: null,

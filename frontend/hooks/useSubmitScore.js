@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { fitSplitsToResult } from '../../domain/scores/attemptResult';
 import formatScore from '../../domain/scores/formatScore';
 import { isWorseResult, wouldCloseDuel } from '../../domain/scores/submissionChecks';
+import { switchToDuelScreen } from '../navigation/duelNavigation';
 import { removeAttempt } from '../stores/attemptStore';
 import { requestConfirmation } from '../stores/dialogStore';
 import { enqueueScore } from '../stores/outboxStore';
@@ -45,7 +46,7 @@ export default function useSubmitScore(context) {
             { shareCode, profileId, workout, result, note, splitsSec, mode: initialScore.mode },
             ownRow?.score,
         );
-        navigation.popTo('Leaderboard', { shareCode });
+        switchToDuelScreen('Leaderboard', shareCode);
         removeAttempt(shareCode);
     });
 }

@@ -4,7 +4,7 @@ import { getUsedCount } from '../../domain/quota/dailyUsage';
 import { formatLimitMessage, GENERATION_QUOTA } from '../../domain/quota/quotas';
 import formatCount from '../../domain/text/formatCount';
 import { useDraftStore } from '../stores/persistence/persistedStores';
-import { useProfile } from '../stores/sessionStore';
+import { isCurrentAccount, useProfile } from '../stores/sessionStore';
 import useAsyncAction from './useAsyncAction';
 import useNow from './useNow';
 
@@ -18,7 +18,7 @@ export default function useWorkoutGeneration(request) {
             ...request,
             usedCountHint: getUsedCount(profile.generationUsage, now),
         });
-        useDraftStore.setState({ generatedWorkout: workout });
+        if (isCurrentAccount(profile.id)) useDraftStore.setState({ generatedWorkout: workout });
     }, describeFailure);
 
     const remainingCount = countRemainingGenerations(profile, now);

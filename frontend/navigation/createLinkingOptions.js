@@ -28,7 +28,7 @@ const config = {
 
 function getStateWithParent(path, options) {
     // No screen takes a query, and chat apps append their own tracking parameters.
-    const state = getStateFromPath(path.split(/[?#]/)[0], options);
+    const state = getStateFromPath(path.split(/[?#]/)[0].toLowerCase(), options);
     const [rootRoute, route] = state?.routes ?? [];
     const parentName = PARENT_SCREENS[route?.name];
     if (!parentName) return state;

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
-import { getPhase } from '../../domain/clock/attemptState';
-import { useAttemptStore, useDeviceStore } from '../stores/persistence/persistedStores';
-import { getSteadyNow } from '../stores/timeSource';
+import { findRunningAttempt } from '../stores/attemptStore';
+import { useDeviceStore } from '../stores/persistence/persistedStores';
+import { openDuelScreen } from './duelNavigation';
 import navigationRef from './navigationRef';
 
 function reopenRunningAttempt() {
-    const runningAttempt = Object.values(useAttemptStore.getState().attempts).find((attempt) =>
-        ['getSet', 'running'].includes(getPhase(attempt, getSteadyNow())),
-    );
+    const runningAttempt = findRunningAttempt();
     if (!runningAttempt) return;
 
     // Android redelivers the original link when it restarts a killed app from Recents.
@@ -26,7 +24,7 @@ export default function useStartupRedirects(isAccountReady) {
         if (!isAccountReady) return;
         const { pendingJoinCode } = useDeviceStore.getState();
         if (pendingJoinCode) {
-            navigationRef.navigate('Duel', { shareCode: pendingJoinCode }, { pop: true });
+            openDuelScreen('Duel', pendingJoinCode);
         } else reopenRunningAttempt();
     }, [isAccountReady]);
 }

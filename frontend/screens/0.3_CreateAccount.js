@@ -18,7 +18,7 @@ import ChooseName from './0.2_ChooseName';
 const PASSWORD_RULES = { validate: (text) => validateNewPassword(text) ?? true };
 
 export default function CreateAccount({ navigation }) {
-    const { control, handleSubmit, setFocus } = useForm({
+    const { control, handleSubmit, reset, setFocus } = useForm({
         defaultValues: { displayName: '', email: '', password: '' },
     });
     const [nameRefusal, setNameRefusal] = useState();
@@ -26,6 +26,7 @@ export default function CreateAccount({ navigation }) {
         async ({ displayName, ...credentials }) => {
             await signUp(credentials);
             setNameRefusal(await claimDisplayName(displayName));
+            reset();
         },
     );
     const isJoining = useDeviceStore((state) => state.pendingJoinCode !== null);

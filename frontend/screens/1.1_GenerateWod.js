@@ -59,7 +59,7 @@ export default function GenerateWod() {
                     </>
                 )}
             </ScrollBody>
-            <GenerateActions workout={workout} generation={generation} />
+            <GenerateActions workout={workout} loadUnit={loadUnit} generation={generation} />
         </Screen>
     );
 }

@@ -14,9 +14,10 @@ import WorkoutCard from '../components/common/WorkoutCard';
 import useKeepScreenAwake from '../hooks/clock/useKeepScreenAwake';
 import useHostLeaveGuard from '../hooks/live/useHostLeaveGuard';
 import useLiveSession from '../hooks/live/useLiveSession';
-import useLiveStart from '../hooks/live/useLiveStart';
+import useLiveStart, { REPLACED_ATTEMPT_WARNING } from '../hooks/live/useLiveStart';
 import useLobbyPresence from '../hooks/live/useLobbyPresence';
 import useBoard from '../hooks/useBoard';
+import { useAttempt } from '../stores/attemptStore';
 import { useProfile } from '../stores/sessionStore';
 
 const ALREADY_SCORED_WARNING =
@@ -31,12 +32,15 @@ function Lobby({ board, ownRow, isOffline }) {
     const members = useLobbyPresence({ board, session, profileId, isReady });
     const isWaiting = session.isLive && !session.hasStarted;
     useHostLeaveGuard(duel.shareCode, isHost && isWaiting);
-    useLiveStart({ duel, session, profileId });
+
     useKeepScreenAwake();
 
     // The duel keeps no trace of an ended session, so the reason comes from its last known state.
     const [wasWaiting, setWasWaiting] = useState(isWaiting);
     if (session.isLive && wasWaiting !== isWaiting) setWasWaiting(isWaiting);
+
+    const attempt = useAttempt(duel.shareCode);
+    useLiveStart({ duel, session, profileId, attempt, wasWaiting });
     if (!session.isLive) {
         return <LobbyClosed duel={duel} session={session} wasWaiting={wasWaiting} />;
     }
@@ -49,6 +53,9 @@ function Lobby({ board, ownRow, isOffline }) {
                 )}
                 {isWaiting && ownRow.score && (
                     <Notice tone="warning" message={ALREADY_SCORED_WARNING} />
+                )}
+                {isWaiting && attempt && (
+                    <Notice tone="warning" message={REPLACED_ATTEMPT_WARNING} />
                 )}
                 <MemberList
                     members={members}

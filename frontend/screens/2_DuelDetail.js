@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { isDuelActive } from '../../domain/duels/duelStatus';
+import { getEffectiveStatus, isDuelActive } from '../../domain/duels/duelStatus';
 import DuelActions from '../components/2_duel/DuelActions';
 import DuelStatusLine from '../components/2_duel/DuelStatusLine';
 import InviteCard from '../components/2_duel/InviteCard';
@@ -27,8 +27,10 @@ export default function DuelDetail({ board, ownRow, isOffline }) {
     const isHost = duel.hostId === ownRow.profileId;
     const isActive = isDuelActive(duel, now);
     // Sharing is the next step for a new duel, so it goes above the workout.
-    const isAlone = board.participantCount === 1;
-    const menu = useDuelMenu(duel, { canDelete: isHost && status === 'open' });
+    const isOnlyParticipant = board.participantCount === 1;
+    const menu = useDuelMenu(duel, {
+        canDelete: isHost && getEffectiveStatus(duel, now) === 'open',
+    });
 
     return (
         <Screen>
@@ -46,10 +48,10 @@ export default function DuelDetail({ board, ownRow, isOffline }) {
                     <OfflineNotice message="No connection. The clock works, and your score is sent later." />
                 )}
                 <OutboxNotice shareCode={duel.shareCode} />
-                {isActive && isAlone && <InviteCard duel={duel} />}
+                {isActive && isOnlyParticipant && <InviteCard duel={duel} />}
                 <WorkoutCard workout={duel.workout} loadUnit={loadUnit} />
                 {isActive && <WorkoutEstimate workout={duel.workout} />}
-                {isActive && !isAlone && <InviteCard duel={duel} />}
+                {isActive && !isOnlyParticipant && <InviteCard duel={duel} />}
                 <ParticipantSection board={board} ownRow={ownRow} now={now} />
             </ScrollBody>
             <ActionBar>

@@ -1,8 +1,15 @@
+import { getPhase } from '../../domain/clock/attemptState';
 import omitKey from './omitKey';
 import { useAttemptStore } from './persistence/persistedStores';
 import { getSteadyNow, saveClockCheckpoint } from './timeSource';
 
 export const useAttempt = (shareCode) => useAttemptStore((state) => state.attempts[shareCode]);
+
+export function findRunningAttempt() {
+    return Object.values(useAttemptStore.getState().attempts).find((attempt) =>
+        ['getSet', 'running'].includes(getPhase(attempt, getSteadyNow())),
+    );
+}
 
 /** Saves `attempt` and drops the score draft, which was derived from the previous state. */
 export function saveAttempt(attempt) {

@@ -2,7 +2,7 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { create } from 'zustand';
 import { reconnect } from '../../backend/data';
 
-export const useNetworkStore = create(() => ({ isOnline: true, type: null }));
+const useNetworkStore = create(() => ({ isOnline: true, type: null }));
 
 export const useIsOnline = () => useNetworkStore((state) => state.isOnline);
 

@@ -60,8 +60,14 @@ async function deliverEntry(entry) {
     if (isCurrent && state !== 'pending') saveEntry({ ...entry, state });
 }
 
+export function getPendingEntries() {
+    return Object.values(useOutboxStore.getState().entries).filter(
+        ({ state }) => state === 'pending',
+    );
+}
+
 export function deliverPendingEntries() {
-    Object.values(useOutboxStore.getState().entries)
-        .filter(({ shareCode, state }) => state === 'pending' && !inFlightShareCodes.has(shareCode))
+    getPendingEntries()
+        .filter(({ shareCode }) => !inFlightShareCodes.has(shareCode))
         .forEach(deliverEntry);
 }

@@ -15,7 +15,7 @@ export async function sendUnsentPreferences() {
     if (!hasNewerChange) useProfileStore.setState({ unsentPreferences: null });
 }
 
-/** Applies `preferences` at once, and keeps them until sent: Firestore's queue dies with the app. */
+/** Applies `preferences` at once, and keeps them until sent: Firestore's queue is memory-only. */
 export default function savePreferences(preferences) {
     useProfileStore.setState(({ profile, unsentPreferences }) => ({
         profile: { ...profile, ...preferences },

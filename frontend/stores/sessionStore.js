@@ -3,6 +3,7 @@ import signOut from '../../backend/auth/signOut';
 import watchProfileId from '../../backend/auth/watchProfileId';
 import { watchProfile } from '../../backend/data';
 import { closeDialog } from './dialogStore';
+import { clearExpiredPendingJoin } from './pendingJoin';
 import {
     eraseAccountStores,
     loadAccountStores,
@@ -27,22 +28,26 @@ export function useProfile() {
     return useSessionStatus() === 'ready' ? profile : null;
 }
 
+/** Guards the result of a request against a sign-out during it. */
+export const isCurrentAccount = (profileId) => useSessionStore.getState().profileId === profileId;
+
 let stopWatchingProfile;
 
-async function forgetDeletedAccount(profileId) {
+async function eraseDeletedAccount(profileId) {
     await signOut();
     await switchAccount(null);
     await eraseAccountStores(profileId);
     showToast({ title: 'Your account has been deleted' });
 }
 
-function applyProfileUpdate(profileId, { data: profile, isOffline }) {
-    useSessionStore.setState({ isOffline });
-    if (isOffline) return;
+function applyProfileUpdate(profileId, { data: profile, isOffline, isDenied = false }) {
+    // A denied read says nothing about the profile, and must not erase the device's data.
+    useSessionStore.setState({ isOffline: isOffline || isDenied });
+    if (isOffline || isDenied) return;
 
     const hadProfile = useProfileStore.getState().profile !== null;
     if (profile ? profile.deleting : hadProfile) {
-        forgetDeletedAccount(profileId);
+        eraseDeletedAccount(profileId);
         return;
     }
     useProfileStore.setState({ profile });
@@ -77,6 +82,7 @@ async function switchAccount(profileId) {
 
 async function restoreLastAccount() {
     await loadDeviceStores();
+    clearExpiredPendingJoin();
     // Auth reports a saved sign-in only after a server check, which takes up to 60 s on a weak signal.
     const { lastProfileId } = useDeviceStore.getState();
     if (lastProfileId) await switchAccount(lastProfileId);

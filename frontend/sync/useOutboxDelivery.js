@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useIsOnline } from '../stores/networkStore';
-import { deliverPendingEntries } from '../stores/outboxStore';
+import { deliverPendingEntries, getPendingEntries } from '../stores/outboxStore';
 import { useOutboxStore } from '../stores/persistence/persistedStores';
 
 const RETRY_INTERVAL_MS = 4000;
@@ -10,8 +10,7 @@ export default function useOutboxDelivery() {
     const isOnline = useIsOnline();
 
     useEffect(() => {
-        const hasPendingEntry = Object.values(entries).some(({ state }) => state === 'pending');
-        if (!isOnline || !hasPendingEntry) return undefined;
+        if (!isOnline || getPendingEntries().length === 0) return undefined;
 
         deliverPendingEntries();
         const interval = setInterval(deliverPendingEntries, RETRY_INTERVAL_MS);

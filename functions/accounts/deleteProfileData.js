@@ -8,7 +8,7 @@ import getNameRef from '../profiles/getNameRef.js';
 import deleteHostedDuel from './deleteHostedDuel.js';
 import removeParticipant from './removeParticipant.js';
 
-// The removed athlete may have held the last free place, or been the last one awaited.
+// Removing a participant can clear `isFull`, or leave every remaining participant scored.
 async function reevaluateDuel(shareCode, now) {
     await updateIsFull(shareCode);
     await closeDuelIfComplete(shareCode, now);

@@ -1,4 +1,4 @@
-import judgeScoreBadges, { isScoreJudged } from '../../domain/badges/judgeScoreBadges.js';
+import evaluateScoreBadges, { isScoreEvaluated } from '../../domain/badges/evaluateScoreBadges.js';
 import { database, getDuelRef, getProfileRef, readSnapshot } from '../database.js';
 import retryOnConflict from '../firestore/retryOnConflict.js';
 import writeBadgeAwards from './writeBadgeAwards.js';
@@ -8,7 +8,7 @@ async function commitBadges(participantSnapshot, { duel, score, now }) {
     if (profile === null || profile.deleting) return;
 
     const participant = readSnapshot(participantSnapshot);
-    const { badges, lastJudgedAt } = judgeScoreBadges({
+    const { badges, lastEvaluatedAt } = evaluateScoreBadges({
         workout: duel.workout,
         participant,
         score,
@@ -17,7 +17,7 @@ async function commitBadges(participantSnapshot, { duel, score, now }) {
     const batch = database.batch();
     batch.update(
         participantSnapshot.ref,
-        { badges, lastJudgedAt: new Date(lastJudgedAt) },
+        { badges, lastEvaluatedAt: new Date(lastEvaluatedAt) },
         { lastUpdateTime: participantSnapshot.updateTime },
     );
     writeBadgeAwards(batch, { duelId: duel.id, participant, badges, now });
@@ -25,8 +25,8 @@ async function commitBadges(participantSnapshot, { duel, score, now }) {
 }
 
 /**
- * Judges the submission `score`, and resolves to whether its participant is still active.
- * An inactive one needs no judging, because the close judges every score that it precedes.
+ * Evaluates the submission `score`, and resolves to whether its participant is still active.
+ * An inactive one needs no evaluating, because the close evaluates every score that it precedes.
  */
 export default function awardScoreBadges({ duel, score, now }) {
     const participantRef = getDuelRef(duel.id).collection('participants').doc(score.profileId);
@@ -36,7 +36,9 @@ export default function awardScoreBadges({ duel, score, now }) {
         const participant = readSnapshot(snapshot);
         if (!participant?.active) return { isActive: false };
 
-        if (!isScoreJudged(participant, score)) await commitBadges(snapshot, { duel, score, now });
+        if (!isScoreEvaluated(participant, score)) {
+            await commitBadges(snapshot, { duel, score, now });
+        }
         return { isActive: true };
     });
 }

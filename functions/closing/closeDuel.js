@@ -1,9 +1,9 @@
 import buildStandings from '../../domain/closing/buildStandings.js';
 import isDuelFinal from '../../domain/closing/isDuelFinal.js';
-import judgeFinalBadges, { requiresProfile } from '../../domain/closing/judgeFinalBadges.js';
+import evaluateFinalBadges, { requiresProfile } from '../../domain/closing/evaluateFinalBadges.js';
 import shouldCloseEarly from '../../domain/duels/shouldCloseEarly.js';
 import { database, getDuelRef, getProfileRef, readSnapshot } from '../database.js';
-import NO_SESSION_FIELDS from '../live/noSessionFields.js';
+import NO_SESSION_FIELDS from '../../domain/live/noSessionFields.js';
 import writeStanding from './writeStanding.js';
 
 async function readCollection(transaction, collectionRef) {
@@ -53,7 +53,7 @@ export default function closeDuel(shareCode, now) {
             duel,
             buildStandings(duel.workout, participants, scores),
         );
-        for (const standing of judgeFinalBadges(duel, standings)) {
+        for (const standing of evaluateFinalBadges(duel, standings)) {
             writeStanding(transaction, { duel, standing, now });
         }
         const winner = standings.find(({ outcome }) => outcome === 'win');

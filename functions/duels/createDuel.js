@@ -1,6 +1,7 @@
 import duelRequestSchema from '../../domain/duels/duelRequestSchema.js';
-import { getProfileId, hashText } from '../../domain/profiles/profileIds.js';
+import { getProfileId } from '../../domain/profiles/profileIds.js';
 import { DUEL_QUOTA } from '../../domain/quota/quotas.js';
+import hashText from '../../domain/text/hashText.js';
 import parseRequest from '../callables/parseRequest.js';
 import { database, getProfileRef } from '../database.js';
 import retryOnConflict from '../firestore/retryOnConflict.js';

@@ -1,11 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import createParticipant from '../../domain/duels/createParticipant.js';
 import { computeDeadline } from '../../domain/duels/deadline.js';
 import { createShareCode, SHARE_CODE_LENGTH } from '../../domain/duels/shareCode.js';
 import getReminderTime from '../../domain/notifications/getReminderTime.js';
 import countTotalReps from '../../domain/workouts/countTotalReps.js';
 import getRepsPerRound from '../../domain/workouts/repsPerRound.js';
 import { database, getDuelRef } from '../database.js';
-import NO_SESSION_FIELDS from '../live/noSessionFields.js';
+import NO_SESSION_FIELDS from '../../domain/live/noSessionFields.js';
 
 /**
  * Adds a duel, its workout and its host's participant row to `batch`, and returns the share code.
@@ -45,13 +46,9 @@ export default function writeNewDuel(batch, { host, request, now }) {
         createdAt,
         closedAt: null,
     });
-    batch.create(getDuelRef(shareCode).collection('participants').doc(host.id), {
-        profileId: host.id,
-        name: host.displayName,
-        joinedAt: createdAt,
-        active: true,
-        badges: [],
-        finalRank: null,
-    });
+    batch.create(
+        getDuelRef(shareCode).collection('participants').doc(host.id),
+        createParticipant(host, createdAt),
+    );
     return shareCode;
 }

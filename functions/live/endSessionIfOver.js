@@ -3,7 +3,7 @@ import { getEffectiveStatus } from '../../domain/duels/duelStatus.js';
 import { hasHostTimedOut } from '../../domain/live/hostTimeout.js';
 import { getDuelRef, readSnapshot } from '../database.js';
 import retryOnConflict from '../firestore/retryOnConflict.js';
-import NO_SESSION_FIELDS from './noSessionFields.js';
+import NO_SESSION_FIELDS from '../../domain/live/noSessionFields.js';
 
 async function isSessionOver(duel, now) {
     if (getEffectiveStatus(duel, now) === 'open') return true;

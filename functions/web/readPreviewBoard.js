@@ -1,12 +1,10 @@
 import { LRUCache } from 'lru-cache';
-import { buildBoard, PREVIEW_ROW_COUNT, trimBoard } from '../../domain/duels/board.js';
+import { buildPreviewBoard, PREVIEW_READ_COUNT } from '../../domain/duels/board.js';
 import { database, getDuelRef, readSnapshot } from '../database.js';
 import readDuel from '../duels/readDuel.js';
 import countDocuments from '../firestore/countDocuments.js';
 
-export const TOP_ROWS_TTL_MS = 5000;
-// One more than is shown, to tell whether the last row won a tie.
-const READ_ROW_COUNT = PREVIEW_ROW_COUNT + 1;
+const TOP_ROWS_TTL_MS = 5000;
 
 /** Returns the documents that match `query`, and those with the same ids in `joinedCollection`. */
 async function readJoined(query, joinedCollection) {
@@ -25,7 +23,7 @@ async function readTopDocuments({ id, status }) {
             .collection('participants')
             .where('finalRank', '>=', 1)
             .orderBy('finalRank')
-            .limit(READ_ROW_COUNT);
+            .limit(PREVIEW_READ_COUNT);
         const [participants, scores] = await readJoined(query, duelRef.collection('scores'));
         return { participants, scores };
     }
@@ -33,7 +31,7 @@ async function readTopDocuments({ id, status }) {
         .collection('scores')
         .orderBy('sortKey')
         .orderBy('submittedAt')
-        .limit(READ_ROW_COUNT);
+        .limit(PREVIEW_READ_COUNT);
     const [scores, participants] = await readJoined(query, duelRef.collection('participants'));
     return { participants, scores };
 }
@@ -59,9 +57,5 @@ export default async function readPreviewBoard(shareCode) {
         `${duel.id}:${duel.status}`,
         { context: duel },
     );
-    return {
-        ...trimBoard(buildBoard({ duel, ...topDocuments }), PREVIEW_ROW_COUNT),
-        participantCount,
-        scoreCount,
-    };
+    return buildPreviewBoard({ duel, ...topDocuments, participantCount, scoreCount });
 }

@@ -145,6 +145,7 @@ test('Space counts a round even while Undo has the focus', async ({ page }) => {
     await startSoloClockAsHost(page, await createTestDuel());
     await countRounds(page, 2, MINUTE_MS);
     await pressButton(page, 'Undo');
+    await page.clock.fastForward(MINUTE_MS);
     await page.keyboard.press('Space');
     await expect(findRoundTarget(page)).toHaveText(/^2rounds done/);
 });

@@ -17,6 +17,7 @@ import {
     submitSignUp,
     waitForApp,
 } from './support/actions.js';
+import { countRounds, findRoundTarget, startSoloClockAsHost } from './support/clockActions.js';
 import {
     dropRequests,
     dropResponses,
@@ -170,6 +171,37 @@ test.describe('a double tap', () => {
         await expect(findButton(page, 'Start')).toBeEnabled();
         await doubleTap(page, 'Start');
         await expect(findByTestId(page, 'clock-digits')).toHaveCount(1);
+    });
+
+    test('on Undo removes one round', async ({ page }) => {
+        await startSoloClockAsHost(page, await createTestDuel());
+        await countRounds(page, 3, 60000);
+        await doubleTap(page, 'Undo');
+        await expect(findRoundTarget(page)).toHaveText(/^2rounds done/);
+    });
+
+    test('on Start solo attempt opens one clock', async ({ page }) => {
+        const duel = await createTestDuel();
+        await openDuelAs(page, duel.host, duel);
+        await doubleTap(page, 'Start solo attempt');
+        await expect(page.getByTestId('clock-flash')).toHaveCount(1);
+    });
+
+    test('on Create account signs up once', async ({ page }) => {
+        const { name, email, password } = createCredentials('Rowan');
+        await page.goto('/sign-up');
+        await fillFields(page, { 'Display name': name, Email: email, Password: password });
+        await doubleTap(page, 'Create account');
+        await expect(findButton(page, 'Generate WOD')).toBeVisible();
+    });
+
+    test('on each step of Delete deletes the duel', async ({ page }) => {
+        const duel = await createTestDuel();
+        await openDuelAs(page, duel.host, duel);
+        for (const name of ['More options', 'Delete duel', 'Delete for everyone']) {
+            await doubleTap(page, name);
+        }
+        await expect(findText(page, 'No duels yet')).toBeVisible();
     });
 
     test('on Back goes back one screen', async ({ page }) => {

@@ -9,6 +9,7 @@ import {
 import {
     findButton,
     findByTestId,
+    findField,
     findText,
     logScore,
     openDuelAs,
@@ -115,20 +116,32 @@ test('L6: a closing score whose acknowledgement is lost shows as ranked', async 
     await expect(findByTestId(page, 'ranking-row').first()).toContainText('12 + 7');
 });
 
-test('L6: a waiting score does not overwrite a newer one from another device', async ({
-    page,
-    openDevice,
-}) => {
+/** Queues 12 + 7 on `page`, and lets 9 + 0 from `secondPage` reach the server first. */
+async function supersedeQueuedScore(page, secondPage) {
     const duel = await createTestDuel();
     await queueHostScore(page, duel);
-    const secondPage = await openDevice();
+
     await openDuelAs(secondPage, duel.host, duel);
     await logScore(secondPage, { Rounds: '9' });
     await expect(findByTestId(secondPage, 'ranking-row')).toContainText('9 + 0');
 
     await restoreNetwork(page);
     await expect(findButton(page, 'Post it now')).toBeVisible();
+    return duel;
+}
+
+test('L6: a waiting score does not overwrite a newer one from another device', async ({
+    page,
+    openDevice,
+}) => {
+    const duel = await supersedeQueuedScore(page, await openDevice());
     expect(await readDuelDocuments(duel, 'scores')).toMatchObject([{ rounds: 9 }]);
+});
+
+test('an edit starts from the posted score, not a superseded one', async ({ page, openDevice }) => {
+    await supersedeQueuedScore(page, await openDevice());
+    await pressButton(page, 'Edit your score');
+    await expect(findField(page, 'Rounds')).toHaveValue('9');
 });
 
 test('a score queued in one browser tab appears in another', async ({ page, context }) => {

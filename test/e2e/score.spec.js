@@ -9,6 +9,7 @@ import { createAmrapResult, createFinishedResult } from '../../domain/scores/sco
 import { buildForTimeWorkout } from '../support/fixtures.js';
 import {
     fillFields,
+    findButton,
     findByTestId,
     findField,
     findText,
@@ -23,6 +24,14 @@ async function openScoreEntry(page, workout) {
     const duel = await createTestDuel({ workout });
     await openDuelAs(page, duel.host, duel);
     await pressButton(page, 'Log a score without the clock');
+}
+
+async function createScoredDuel(note) {
+    const host = await createTestAthlete('Mika');
+    return createTestDuel({
+        host,
+        entries: [{ athlete: host, result: createAmrapResult(6, 0), note }],
+    });
 }
 
 async function editScore(page, valueByLabel) {
@@ -75,14 +84,7 @@ test('an unsubmitted result survives a restart', async ({ page }) => {
 });
 
 test('a worse repeat attempt asks before it replaces the score', async ({ page }) => {
-    const host = await createTestAthlete('Mika');
-    await startSoloClockAsHost(
-        page,
-        await createTestDuel({
-            host,
-            entries: [{ athlete: host, result: createAmrapResult(6, 0) }],
-        }),
-    );
+    await startSoloClockAsHost(page, await createScoredDuel());
     await pressButton(page, 'Leave the clock');
     await pressDialogButton(page, 'Stop and log my score');
     await pressButton(page, 'Submit score');
@@ -135,13 +137,29 @@ test('R3: a note edit keeps a tie-break, and a result edit loses it', async ({
     }
 });
 
+test('an abandoned edit is labelled and can be undone', async ({ page }) => {
+    const duel = await createScoredDuel();
+    await openDuelAs(page, duel.host, duel);
+    await pressButton(page, 'Edit your score');
+    await fillFields(page, { Rounds: '3' });
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Edit your score');
+    await pressButton(page, 'Undo changes');
+    await expect(findField(page, 'Rounds')).toHaveValue('6');
+});
+
+test('the leaderboard offers a running attempt instead of an edit', async ({ page }) => {
+    await startSoloClockAsHost(page, await createScoredDuel());
+    await pressButton(page, 'Leave the clock');
+    await pressDialogButton(page, 'Leave it running');
+    await pressButton(page, 'Leaderboard');
+    await expect(findButton(page, 'Invite friends')).toBeVisible();
+    await expect(findButton(page, 'Back to the clock')).toBeVisible();
+});
+
 test('editing a result keeps its note', async ({ page }) => {
-    const host = await createTestAthlete('Mika');
-    const duel = await createTestDuel({
-        host,
-        entries: [{ athlete: host, result: createAmrapResult(6, 0), note: 'Hot day' }],
-    });
-    await openDuelAs(page, host, duel);
+    const duel = await createScoredDuel('Hot day');
+    await openDuelAs(page, duel.host, duel);
     await editScore(page, { 'Extra reps': '3' });
     await expect(findByTestId(page, 'ranking-row')).toContainText('6 + 3');
     expect(await readDuelDocuments(duel, 'scoreDetails')).toMatchObject([{ note: 'Hot day' }]);

@@ -85,7 +85,7 @@ describe.each([[[0, 1, 2]], [[0, 2, 1]], [[1, 0, 2]], [[1, 2, 0]], [[2, 0, 1]], 
     },
 );
 
-test('the close judges a score whose trigger was lost', async () => {
+test('the close evaluates a score whose trigger was lost', async () => {
     await writeScore(duel, 'guest', { timeSec: 479, submittedAt: MIDNIGHT_UTC });
     await closeDuel(duel.id, duel.deadline);
     await expectBadges('guest', ['night', 'under-80']);

@@ -219,8 +219,9 @@ test('replayed and reordered triggers change nothing after the close', async () 
     for (const event of events) await handleScoreWritten(event);
     const before = await dumpDatabase();
 
-    for (const event of events.toReversed())
+    for (const event of events.toReversed()) {
         await handleScoreWritten({ ...event, now: NOW + HOUR_MS });
+    }
     await closeDuel(duel.id, duel.deadline);
     expect(await dumpDatabase()).toEqual(before);
 });

@@ -35,6 +35,27 @@ test('empty, loading and offline tabs', async ({ page, context, capture }) => {
     await capture('home-offline', 'Your duels will show up');
 });
 
+test('a loading Home and a crash', async ({ page, capture }) => {
+    const athlete = await createTestAthlete('Mika');
+    await signIn(page, athlete);
+    await holdRequests(page, FIRESTORE_ANY);
+    await page.addInitScript(
+        (key) => localStorage.removeItem(key),
+        `chalkoff:${athlete.profileId}:duels`,
+    );
+    await page.reload();
+    await capture('home-loading', 'Loading your duels');
+
+    await page.evaluate(() => {
+        // eslint-disable-next-line no-extend-native -- Makes the next Stepper throw as it renders.
+        Array.prototype.findLast = () => {
+            throw new Error('Injected render failure.');
+        };
+    });
+    await pressButton(page, 'Generate WOD');
+    await capture('crash', 'Chalkoff hit a snag');
+});
+
 test('full tabs', async ({ page, capture }) => {
     const { host } = await createLongestDuel();
     await closeAtDeadline(

@@ -52,7 +52,7 @@ describe('joining', () => {
         ['active set to false', { active: false }],
         ['a badge', { badges: ['first-win'] }],
         ['a rank', { finalRank: 1 }],
-        ['an extra field', { lastJudgedAt: serverTimestamp() }],
+        ['an extra field', { lastEvaluatedAt: serverTimestamp() }],
     ])('is denied with %s', async (_, overrides) => {
         expect(await canJoin(overrides)).toBe(false);
     });

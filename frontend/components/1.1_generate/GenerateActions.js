@@ -10,7 +10,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 
-export default function GenerateActions({ workout, generation }) {
+export default function GenerateActions({ workout, loadUnit, generation }) {
     const isOnline = useIsOnline();
     const openInEditor = useOpenInEditor();
     const creation = useCreateDuel('generatedWorkout');
@@ -33,7 +33,7 @@ export default function GenerateActions({ workout, generation }) {
                             label="Edit"
                             tone="tonal"
                             style={layout.fill}
-                            onPress={() => openInEditor(workout)}
+                            onPress={() => openInEditor(workout, loadUnit)}
                         />
                     </View>
                     <CreateDuelButton

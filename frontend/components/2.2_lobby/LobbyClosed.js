@@ -1,19 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
+import { switchToDuelScreen } from '../../navigation/duelNavigation';
 import StateMessage from '../common/StateMessage';
 
-function describeReason({ hostName }, { status, isHostLost }, wasWaiting) {
+function describeReason({ hostName }, { status, isHostTimedOut }, wasWaiting) {
     if (status !== 'open') return 'The duel has ended.';
-    if (isHostLost) return `${hostName} lost connection before the start. You can still go solo.`;
+    if (isHostTimedOut) {
+        return `${hostName} lost connection before the start. You can still go solo.`;
+    }
     if (wasWaiting) return `${hostName} left before the start. You can still go solo.`;
     return 'The live session is over. You can still go solo.';
 }
 
 export default function LobbyClosed({ duel, session, wasWaiting }) {
-    const navigation = useNavigation();
     const action = {
         label: 'Back to the duel',
-        onPress: () => navigation.popTo('Duel', { shareCode: duel.shareCode }),
+        onPress: () => switchToDuelScreen('Duel', duel.shareCode),
     };
     return (
         <StateMessage

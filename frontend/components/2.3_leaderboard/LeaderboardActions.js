@@ -1,53 +1,57 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import buildInviteMessage from '../../../domain/duels/buildInviteMessage';
 import { isDuelActive } from '../../../domain/duels/duelStatus';
 import useNow from '../../hooks/useNow';
 import useServices from '../../hooks/useServices';
+import { openDuelScreen, switchToDuelScreen } from '../../navigation/duelNavigation';
 import shareMessage from '../../platform/shareMessage';
+import { useAttempt } from '../../stores/attemptStore';
 import { useUndeliveredEntry } from '../../stores/outboxStore';
 import layout from '../../theme/layout';
 import ResultActions from '../2_duel/ResultActions';
+import ResumeButton from '../2_duel/ResumeButton';
 import ActionBar from '../common/ActionBar';
 import Button from '../common/Button';
 
-function OpenDuelActions({ duel, ownRow }) {
-    const navigation = useNavigation();
-    const { linkOrigin } = useServices();
-    const params = { shareCode: duel.shareCode };
-    const undeliveredEntry = useUndeliveredEntry(duel.shareCode);
-    return (
-        <View style={layout.buttonRow}>
-            {ownRow?.score || undeliveredEntry ? (
-                <Button
-                    label="Edit your score"
-                    tone="tonal"
-                    style={layout.fill}
-                    onPress={() => navigation.navigate('ScoreEntry', params)}
-                />
-            ) : (
-                <Button
-                    label="See the workout"
-                    tone="tonal"
-                    style={layout.fill}
-                    onPress={() => navigation.popTo('Duel', params)}
-                />
-            )}
+const SECONDARY_BUTTON = { tone: 'tonal', style: layout.fill };
+
+function NextStepButton({ shareCode, ownRow }) {
+    const attempt = useAttempt(shareCode);
+    const undeliveredEntry = useUndeliveredEntry(shareCode);
+    if (attempt) return <ResumeButton {...SECONDARY_BUTTON} attempt={attempt} />;
+    if (ownRow?.score || undeliveredEntry) {
+        return (
             <Button
-                label="Invite friends"
-                style={layout.fill}
-                onPress={() => shareMessage(buildInviteMessage(duel, linkOrigin))}
+                {...SECONDARY_BUTTON}
+                label="Edit your score"
+                onPress={() => openDuelScreen('ScoreEntry', shareCode)}
             />
-        </View>
+        );
+    }
+    return (
+        <Button
+            {...SECONDARY_BUTTON}
+            label="See workout"
+            onPress={() => switchToDuelScreen('Duel', shareCode)}
+        />
     );
 }
 
 export default function LeaderboardActions({ board, ownRow }) {
+    const { linkOrigin } = useServices();
     const now = useNow();
+    const { duel } = board;
     return (
         <ActionBar>
-            {isDuelActive(board.duel, now) ? (
-                <OpenDuelActions duel={board.duel} ownRow={ownRow} />
+            {isDuelActive(duel, now) ? (
+                <View style={layout.buttonRow}>
+                    <NextStepButton shareCode={duel.shareCode} ownRow={ownRow} />
+                    <Button
+                        label="Invite friends"
+                        style={layout.fill}
+                        onPress={() => shareMessage(buildInviteMessage(duel, linkOrigin))}
+                    />
+                </View>
             ) : (
                 <ResultActions board={board} />
             )}

@@ -5,8 +5,6 @@ import formatCount from '../../../domain/text/formatCount';
 import formatOrdinal from '../../../domain/text/formatOrdinal';
 import useNow from '../../hooks/useNow';
 import layout from '../../theme/layout';
-import OutboxNotice from '../2_duel/OutboxNotice';
-import OfflineNotice from '../common/OfflineNotice';
 import SectionHeading from '../common/SectionHeading';
 import Tag from '../common/Tag';
 
@@ -17,13 +15,13 @@ function describeStanding({ rows: [leader] }, ownRow) {
     return leader?.score ? `${leader.name} leads` : 'No scores yet';
 }
 
-export default function StandingsHeader({ board, ownRow, isOffline }) {
+export default function StandingsHeader({ board, ownRow }) {
     const now = useNow();
     const { duel, participantCount } = board;
     const { statusLabel, headline } = describeChallenge(board, now);
     const isActive = isDuelActive(duel, now);
     return (
-        <View style={[layout.column, layout.stack, styles.header]}>
+        <View style={[layout.column, styles.header]}>
             <SectionHeading title={isActive ? describeStanding(board, ownRow) : headline}>
                 <Tag
                     tone="neutral"
@@ -34,8 +32,6 @@ export default function StandingsHeader({ board, ownRow, isOffline }) {
                     }
                 />
             </SectionHeading>
-            <OutboxNotice shareCode={duel.shareCode} />
-            {isOffline && <OfflineNotice message="The leaderboard needs a connection to update." />}
         </View>
     );
 }

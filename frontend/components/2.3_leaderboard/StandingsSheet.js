@@ -1,10 +1,12 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { watchScoreDetails } from '../../../backend/data';
 import useSubscription from '../../hooks/useSubscription';
 import layout from '../../theme/layout';
+import OutboxNotice from '../2_duel/OutboxNotice';
 import { RANKING_ROW_HEIGHT } from '../2_duel/RankingRow';
+import OfflineNotice from '../common/OfflineNotice';
 import sheetAppearance from '../common/sheetAppearance';
 import MovingRow from './MovingRow';
 import StandingsHeader from './StandingsHeader';
@@ -37,6 +39,12 @@ export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeig
             isOwn={row === ownRow}
         />
     );
+    const notices = (
+        <View style={layout.stack}>
+            <OutboxNotice shareCode={shareCode} />
+            {isOffline && <OfflineNotice message="The leaderboard needs a connection to update." />}
+        </View>
+    );
     return (
         <BottomSheet
             {...sheetAppearance}
@@ -45,12 +53,13 @@ export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeig
             animateOnMount={false}
             onChange={setSnapIndex}
         >
-            <StandingsHeader board={board} ownRow={ownRow} isOffline={isOffline} />
+            <StandingsHeader board={board} ownRow={ownRow} />
             <BottomSheetFlatList
                 testID="standings"
                 tabIndex={0}
                 data={board.rows}
                 renderItem={renderRow}
+                ListHeaderComponent={notices}
                 getItemLayout={(_, index) => ({
                     length: rowHeight,
                     offset: rowHeight * index,

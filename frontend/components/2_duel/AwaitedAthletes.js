@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import buildNudgeMessage, { formatNameList } from '../../../domain/duels/buildNudgeMessage';
+import buildNudgeMessage from '../../../domain/duels/buildNudgeMessage';
 import formatCount from '../../../domain/text/formatCount';
+import formatNameList from '../../../domain/text/formatNameList';
 import useServices from '../../hooks/useServices';
 import shareMessage from '../../platform/shareMessage';
 import Notice from '../common/Notice';

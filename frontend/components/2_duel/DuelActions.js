@@ -2,18 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import { StyleSheet } from 'react-native';
-import useResumeAttempt from '../../hooks/useResumeAttempt';
 import useStartSoloAttempt from '../../hooks/useStartSoloAttempt';
 import { useAttempt } from '../../stores/attemptStore';
 import { useUndeliveredEntry } from '../../stores/outboxStore';
 import Button from '../common/Button';
 import TextButton from '../common/TextButton';
 import LiveSessionButton from './LiveSessionButton';
-
-function ResumeButton({ attempt }) {
-    const { label, resumeAttempt } = useResumeAttempt(attempt);
-    return <Button label={label} icon={TimerIcon} onPress={resumeAttempt} />;
-}
+import ResumeButton from './ResumeButton';
 
 export default function DuelActions({ duel, ownRow, session, isHost }) {
     const navigation = useNavigation();
@@ -26,7 +21,7 @@ export default function DuelActions({ duel, ownRow, session, isHost }) {
     return (
         <>
             {attempt ? (
-                <ResumeButton attempt={attempt} />
+                <ResumeButton attempt={attempt} icon={TimerIcon} />
             ) : (
                 <Button label="Start solo attempt" icon={Play} onPress={startSoloAttempt} />
             )}

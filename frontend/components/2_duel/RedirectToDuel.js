@@ -1,12 +1,12 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { switchToDuelScreen } from '../../navigation/duelNavigation';
 
 /** Sends the athlete from a screen that does not apply to them back to the duel. */
 export default function RedirectToDuel({ shareCode }) {
-    const navigation = useNavigation();
     const isFocused = useIsFocused();
     useEffect(() => {
-        if (isFocused) navigation.popTo('Duel', { shareCode });
-    }, [navigation, isFocused, shareCode]);
+        if (isFocused) switchToDuelScreen('Duel', shareCode);
+    }, [isFocused, shareCode]);
     return null;
 }

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Check from 'lucide-react-native/icons/check';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { getElapsedSec } from '../../../domain/clock/clockDisplay';
 import { isDuelActive } from '../../../domain/duels/duelStatus';
 import { MAX_SCORE_NOTE_LENGTH } from '../../../domain/limits';
 import { fitSplitsToResult } from '../../../domain/scores/attemptResult';
+import formatScore from '../../../domain/scores/formatScore';
 import {
     createScoreFormSchema,
     parseScoreForm,
@@ -32,11 +33,12 @@ import ResultFigures from './ResultFigures';
 export default function ScoreForm({ context }) {
     const { shareCode, workout, attempt, initialScore, boardState } = context;
     const resolver = useMemo(() => zodResolver(createScoreFormSchema(workout)), [workout]);
+    const initialValues = toScoreFormValues(initialScore.result, initialScore.note);
+    const [restoredDraft] = useState(() => getScoreDraft(shareCode));
     const form = useForm({
         resolver,
         mode: 'onChange',
-        defaultValues:
-            getScoreDraft(shareCode) ?? toScoreFormValues(initialScore.result, initialScore.note),
+        defaultValues: restoredDraft ?? initialValues,
     });
     useFormDraft(form, (draft) => saveScoreDraft(shareCode, draft));
     const values = useWatch({ control: form.control });
@@ -49,6 +51,10 @@ export default function ScoreForm({ context }) {
         : initialScore.splitsSec;
     const stoppedAtSec = attempt?.stop ? getElapsedSec(attempt) : undefined;
     const hasDuelEnded = boardState.board && !isDuelActive(boardState.board.duel, now);
+    const isEdited = Object.keys(initialValues).some(
+        (name) => values[name] !== initialValues[name],
+    );
+    const showsRestoredEdit = restoredDraft && isEdited && !attempt && initialScore.result;
     const ResultFields = workout.format === AMRAP ? AmrapFields : ForTimeFields;
 
     return (
@@ -71,6 +77,12 @@ export default function ScoreForm({ context }) {
                 <Notice
                     tone="warning"
                     message="This duel has ended, so a score posted now isn’t ranked."
+                />
+            )}
+            {showsRestoredEdit && (
+                <Notice
+                    message={`These changes aren’t submitted. Your score is ${formatScore(workout, initialScore.result)}.`}
+                    actions={[{ label: 'Undo changes', onPress: () => form.reset(initialValues) }]}
                 />
             )}
             {attempt && <KeepGoingButton attempt={attempt} />}

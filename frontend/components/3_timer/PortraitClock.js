@@ -11,7 +11,7 @@ import RoundLines, { MAX_ROW_HEIGHT } from './RoundLines';
 
 const GAP = 10;
 const MIN_TARGET_HEIGHT = 96;
-const ROOMY_TARGET_HEIGHT = 170;
+const TALL_TARGET_HEIGHT = 170;
 
 export default function PortraitClock({ attempt, isPaused, controls, area }) {
     const { figure, prompt, lines, pace, lastRoundLabel } = useRoundSummary(attempt);
@@ -23,7 +23,7 @@ export default function PortraitClock({ attempt, isPaused, controls, area }) {
         flexibleHeight - Math.max(MIN_TARGET_HEIGHT, flexibleHeight * 0.34),
     );
     const targetHeight = flexibleHeight - linesHeight;
-    const isRoomy = targetHeight >= ROOMY_TARGET_HEIGHT * scale;
+    const isTallTarget = targetHeight >= TALL_TARGET_HEIGHT * scale;
 
     return (
         <View style={[styles.clock, area.padding]}>
@@ -44,7 +44,7 @@ export default function PortraitClock({ attempt, isPaused, controls, area }) {
                 testID="round-target"
                 disabled={isPaused}
                 onPress={controls.pressTarget}
-                style={[styles.target, layout.centered, isRoomy && styles.roomy]}
+                style={[styles.target, layout.centered, isTallTarget && styles.tallTarget]}
             >
                 <ClockText
                     variant="figure"
@@ -54,8 +54,8 @@ export default function PortraitClock({ attempt, isPaused, controls, area }) {
                     {figure}
                 </ClockText>
                 <ClockText size={15 * scale}>{isPaused ? 'Paused' : prompt}</ClockText>
-                <PaceLabel pace={pace} size={(isRoomy ? 20 : 16) * scale} />
-                {isRoomy && lastRoundLabel && (
+                <PaceLabel pace={pace} size={(isTallTarget ? 20 : 16) * scale} />
+                {isTallTarget && lastRoundLabel && (
                     <ClockText variant="caption" size={14 * scale} color="clockSecondary">
                         {lastRoundLabel}
                     </ClockText>
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.clockPanel,
     },
-    roomy: { gap: 5 },
+    tallTarget: { gap: 5 },
 });

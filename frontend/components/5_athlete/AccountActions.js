@@ -3,7 +3,7 @@ import signOut from '../../../backend/auth/signOut';
 import { deleteAccount } from '../../../backend/callables';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { requestConfirmation } from '../../stores/dialogStore';
-import { useOutboxStore } from '../../stores/persistence/persistedStores';
+import { getPendingEntries } from '../../stores/outboxStore';
 import { colors } from '../../theme/tokens';
 import Notice from '../common/Notice';
 import SettingRow from '../common/SettingRow';
@@ -24,9 +24,7 @@ const DELETION_WARNING = {
 };
 
 async function confirmAndSignOut() {
-    const hasPendingScore = Object.values(useOutboxStore.getState().entries).some(
-        ({ state }) => state === 'pending',
-    );
+    const hasPendingScore = getPendingEntries().length > 0;
     if (!hasPendingScore || (await requestConfirmation(PENDING_SCORE_WARNING))) await signOut();
 }
 

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import BADGE_DEFINITIONS from '../../../domain/badges/badgeDefinitions';
+import BADGE_DEFINITIONS, { REQUIRED_WINS } from '../../../domain/badges/badgeDefinitions';
 import formatDate from '../../../domain/time/formatDate';
 import AppText from '../common/AppText';
 import BadgeDisc from '../common/BadgeDisc';
 import Card from '../common/Card';
-
-const REQUIRED_WINS = { 'first-win': 1, 'five-wins': 5 };
 
 function describeStatus(code, awardTimes, wins) {
     if (awardTimes.length > 1) return `${awardTimes.length} times`;

@@ -10,9 +10,7 @@ const TONES = {
     go: { fill: 'go', text: 'text' },
     neutral: { fill: 'field', text: 'text' },
     danger: { fill: 'dangerTint', text: 'danger' },
-    clock: { fill: 'clockControl', text: 'textInverse' },
     disabled: { fill: 'field', text: 'textSecondary' },
-    disabledClock: { fill: 'clockPanel', text: 'textSecondary' },
 };
 
 /** `icon` sits at the trailing edge; `leadingIcon` is centred together with the label. */
@@ -26,8 +24,7 @@ export default function Button({
     style,
     ...touchableProps
 }) {
-    const disabledTone = tone === 'clock' ? 'disabledClock' : 'disabled';
-    const { fill, text } = TONES[disabled ? disabledTone : tone];
+    const { fill, text } = TONES[disabled ? 'disabled' : tone];
     return (
         <Touchable
             disabled={disabled || isBusy}

@@ -13,7 +13,7 @@ export default function FormField({
     hint,
     accessory,
     style,
-    inputStyle,
+
     ...inputProps
 }) {
     const controller = useController({ control, name, rules });
@@ -26,7 +26,7 @@ export default function FormField({
                 <Input
                     controller={controller}
                     label={label}
-                    style={[accessory && styles.inputWithAccessory, inputStyle]}
+                    style={accessory && styles.inputWithAccessory}
                     {...inputProps}
                 />
                 {accessory && <View style={styles.accessory}>{accessory}</View>}

@@ -3,13 +3,13 @@ import { useEffect, useId } from 'react';
 import { AppState } from 'react-native';
 
 // The system can refuse the lock, as in battery saver mode. The clock stays correct without it.
-const ignoreRefusal = () => {};
+const ignoreError = () => {};
 
 /** Unlike useKeepAwake, requests the lock again after the background, where the system releases it. */
 export default function useKeepScreenAwake() {
     const tag = useId();
     useEffect(() => {
-        const requestLock = () => activateKeepAwakeAsync(tag).catch(ignoreRefusal);
+        const requestLock = () => activateKeepAwakeAsync(tag).catch(ignoreError);
         requestLock();
         const subscription = AppState.addEventListener(
             'change',
@@ -17,7 +17,7 @@ export default function useKeepScreenAwake() {
         );
         return () => {
             subscription.remove();
-            deactivateKeepAwake(tag).catch(ignoreRefusal);
+            deactivateKeepAwake(tag).catch(ignoreError);
         };
     }, [tag]);
 }

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { openDuelScreen } from '../../navigation/duelNavigation';
 import { prepareSounds } from '../../platform/sounds';
 
 export default function useEnterLobby(shareCode) {
-    const navigation = useNavigation();
     return () => {
         prepareSounds();
-        navigation.navigate('LiveLobby', { shareCode }, { pop: true });
+        openDuelScreen('LiveLobby', shareCode);
     };
 }

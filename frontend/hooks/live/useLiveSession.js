@@ -12,19 +12,19 @@ export default function useLiveSession(board) {
     const serverOffsetMs = useServerOffset(sessionId !== null);
     const membership = useSessionMembers(board, sessionId);
 
-    // A wrong device clock or this device's own lost connection must not be blamed on the host.
-    const canJudgeHost =
+    // A wrong device clock or this device's own lost connection would report a false timeout.
+    const canEvaluateHost =
         serverOffsetMs !== null && membership.hostHeartbeat !== undefined && !membership.isOffline;
-    const isHostLost = canJudgeHost && hasHostTimedOut(duel, membership.hostHeartbeat, now);
+    const isHostTimedOut = canEvaluateHost && hasHostTimedOut(duel, membership.hostHeartbeat, now);
     const effectiveStatus = getEffectiveStatus(duel, now);
-    const status = effectiveStatus === 'live' && isHostLost ? 'open' : effectiveStatus;
+    const status = effectiveStatus === 'live' && isHostTimedOut ? 'open' : effectiveStatus;
     const isLive = status === 'live';
     return {
         ...membership,
         now,
         status,
         isLive,
-        isHostLost,
+        isHostTimedOut,
         serverOffsetMs,
         hasStarted: isLive && duel.liveStartAt !== null,
     };

@@ -1,14 +1,20 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { createLiveAttempt } from '../../../domain/clock/attemptTransitions';
-import { saveAttempt, useAttempt } from '../../stores/attemptStore';
+import { switchToDuelScreen } from '../../navigation/duelNavigation';
+import { saveAttempt } from '../../stores/attemptStore';
 import { requestConfirmation } from '../../stores/dialogStore';
 
-/** Moves the athlete from the lobby to the clock once the session has a start time. */
-export default function useLiveStart({ duel, session, profileId }) {
+export const REPLACED_ATTEMPT_WARNING =
+    'Racing discards your earlier attempt, which has no score yet.';
+
+/**
+ * Moves the athlete from the lobby to the clock once the session has a start time. One who
+ * `wasWaiting` in the lobby has already seen REPLACED_ATTEMPT_WARNING, and is not asked again.
+ */
+export default function useLiveStart({ duel, session, profileId, attempt, wasWaiting }) {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
-    const attempt = useAttempt(duel.shareCode);
     const isDone = session.presence?.some(
         (member) => member.profileId === profileId && member.done,
     );
@@ -17,16 +23,16 @@ export default function useLiveStart({ duel, session, profileId }) {
 
     const enterRace = useEffectEvent(async () => {
         const isAlreadyRacing = attempt?.sessionId === duel.liveSessionId;
-        if (attempt && !isAlreadyRacing) {
+        if (attempt && !isAlreadyRacing && !wasWaiting) {
             const isConfirmed = await requestConfirmation({
-                title: 'The race is starting',
-                message: 'Joining it discards your earlier attempt, which has no score yet.',
+                title: 'The race has started',
+                message: REPLACED_ATTEMPT_WARNING,
                 confirmLabel: 'Join the race',
             });
             if (!isConfirmed) return navigation.goBack();
         }
         if (!isAlreadyRacing) saveAttempt(createLiveAttempt(duel, session.serverOffsetMs));
-        return navigation.replace('Timer', { shareCode: duel.shareCode });
+        return switchToDuelScreen('Timer', duel.shareCode);
     });
 
     useEffect(() => {

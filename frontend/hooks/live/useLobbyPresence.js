@@ -9,7 +9,7 @@ import {
 import useSubscription from '../useSubscription';
 
 // The rules refuse these writes once the session is over, which the duel's listener reports.
-const ignoreRefusal = () => {};
+const ignoreError = () => {};
 
 /**
  * Keeps the athlete in the lobby while it waits, and returns its members. Only the host reads every
@@ -39,23 +39,29 @@ export default function useLobbyPresence({ board, session, profileId, isReady })
         if (!isWaiting) return undefined;
         const sendHeartbeat = () =>
             writeHeartbeat({ shareCode, sessionId, profileId }, JSON.parse(reportedIdsJson)).catch(
-                ignoreRefusal,
+                ignoreError,
             );
         sendHeartbeat();
         const interval = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
         return () => clearInterval(interval);
     }, [isWaiting, shareCode, sessionId, profileId, reportedIdsJson]);
 
-    useEffect(() => {
+    // Another device on this account deletes the shared presence when it leaves.
+    const isUnlisted = presence?.every((member) => member.profileId !== profileId) ?? false;
+    const announcePresence = useEffectEvent(() => {
         if (isWaiting) {
             writePresence({ shareCode, sessionId, profileId }, { ready: isReady }).catch(
-                ignoreRefusal,
+                ignoreError,
             );
         }
-    }, [isWaiting, shareCode, sessionId, profileId, isReady]);
+    });
+    useEffect(() => announcePresence(), [isWaiting, sessionId, isReady]);
+    useEffect(() => {
+        if (isUnlisted) announcePresence();
+    }, [isUnlisted]);
 
     const leaveIfWaiting = useEffectEvent(() => {
-        if (isWaiting) leaveLobby({ shareCode, profileId }).catch(ignoreRefusal);
+        if (isWaiting) leaveLobby({ shareCode, profileId }).catch(ignoreError);
     });
     useEffect(() => () => leaveIfWaiting(), []);
 

@@ -1,5 +1,5 @@
 import { watchHeartbeat, watchPresence } from '../../../backend/data';
-import { listMembers } from '../../../domain/live/lobby';
+import { getReportedIds, listMembers } from '../../../domain/live/lobby';
 import useSubscription from '../useSubscription';
 
 /** Watches who is in session `sessionId`, as the host reports it. Either argument may be null. */
@@ -15,8 +15,7 @@ export default function useSessionMembers(board, sessionId) {
         isEnabled ? { shareCode, profileId: hostId } : null,
     );
 
-    const isCurrentHeartbeat = isEnabled && hostHeartbeat?.sessionId === sessionId;
-    const disconnectedIds = isCurrentHeartbeat ? hostHeartbeat.disconnectedIds : [];
+    const disconnectedIds = getReportedIds(hostHeartbeat, sessionId);
     const members = presence ? listMembers({ rows: board.rows, presence, disconnectedIds }) : [];
     return { members, presence, hostHeartbeat, isOffline };
 }

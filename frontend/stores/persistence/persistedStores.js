@@ -43,6 +43,7 @@ function createAccountStore(name, initialState) {
 export const useDeviceStore = createDeviceStore('settings', {
     isMuted: false,
     pendingJoinCode: null,
+    pendingJoinAt: null,
     lastProfileId: null,
 });
 export const useClockCheckpointStore = createDeviceStore('clock', {

@@ -1,4 +1,4 @@
-import { formatNameList } from '../../../domain/duels/buildNudgeMessage.js';
+import formatNameList from '../../../domain/text/formatNameList.js';
 import { formatTimeLeft } from '../../../domain/duels/deadline.js';
 import { getEffectiveStatus } from '../../../domain/duels/duelStatus.js';
 import { wouldCloseDuel } from '../../../domain/scores/submissionChecks.js';

@@ -8,7 +8,7 @@ import {
 import { buildForTimeWorkout } from '../../support/fixtures.js';
 
 // With its unique suffix, this is a 20-character name.
-export const LONGEST_NAME_PREFIX = 'Wolfram Mwangi';
+const LONGEST_NAME_PREFIX = 'Wolfram Mwangi';
 
 const LONGEST_LINES = [
     {

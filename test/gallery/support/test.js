@@ -10,8 +10,9 @@ export const WALL_CLOCK_VIEWPORTS = [
     { width: 1920, height: 1080 },
 ];
 
-// Logged by the browser and the Firestore SDK when a test cuts the network or expects a refusal.
-const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore|cleardot\.gif/;
+// Logged when a test cuts the network, expects a refusal or injects a crash.
+const EXPECTED_ERRORS =
+    /Injected render failure|Failed to load resource|Could not reach Cloud Firestore|cleardot\.gif/;
 
 async function findAccessibilityViolations(page) {
     const { violations } = await new AxeBuilder({ page })
@@ -56,7 +57,7 @@ export const test = baseTest.extend({
     async capture({ page }, provide) {
         const consoleErrors = [];
         page.on('console', (message) => {
-            if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) {
+            if (message.type() === 'error' && !EXPECTED_ERRORS.test(message.text())) {
                 consoleErrors.push(message.text());
             }
         });

@@ -54,8 +54,9 @@ function describeQuery(calls) {
         calls
             .filter((call) => getCalleeName(call) === name)
             .map((call) => call.arguments.slice(0, 2).map(getLiteral));
-    if (!collectionCall)
+    if (!collectionCall) {
         throw new Error(`Line ${calls[0].loc.start.line}: cannot find the collection of a query`);
+    }
 
     return {
         collectionId: getLiteral(collectionCall.arguments.at(-1)),
@@ -82,8 +83,9 @@ export default function findQueries(source) {
             // The last call of a chain is visited first, and its expansion includes the others.
             const endsChain =
                 isConstraint && node.callee.object && !callLists.flat().includes(node);
-            if (endsChain || getCalleeName(node) === 'query')
+            if (endsChain || getCalleeName(node) === 'query') {
                 callLists.push(...expandCalls(node, sourceCode));
+            }
         },
     });
     const [parseError] = new Linter().verify(
@@ -98,8 +100,9 @@ export default function findQueries(source) {
     if (parseError) throw new Error(`Line ${parseError.line}: ${parseError.message}`);
 
     const unusedCall = constraintCalls.find((call) => !callLists.flat().includes(call));
-    if (unusedCall)
+    if (unusedCall) {
         throw new Error(`Line ${unusedCall.loc.start.line}: cannot find the query of a constraint`);
+    }
     return callLists
         .filter((calls) => calls.some((call) => constraintCalls.includes(call)))
         .map(describeQuery);

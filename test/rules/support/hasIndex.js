@@ -45,8 +45,9 @@ export default function hasIndex(query, { indexes, fieldOverrides }) {
     if (
         canUseSingleFieldIndexes &&
         fields.every((field) => hasSingleFieldIndex(query, field, fieldOverrides))
-    )
+    ) {
         return true;
+    }
 
     return indexes.some((index) => {
         const indexFields = index.fields.map((field) => [field.fieldPath, getMode(field)]);

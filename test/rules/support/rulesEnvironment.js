@@ -34,10 +34,11 @@ export function seedDocuments(fieldsByPath) {
     const batch = database.batch();
     for (const [path, fields] of Object.entries(fieldsByPath)) {
         if (fields === null) batch.delete(database.doc(path));
-        else
+        else {
             batch.set(database.doc(path), toStoredFields(resolveServerTimes(fields)), {
                 merge: true,
             });
+        }
     }
     return batch.commit();
 }

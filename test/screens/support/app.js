@@ -33,8 +33,9 @@ function findUnwrappedText(node) {
 // A phone's renderer logs this error; the test renderer and the web accept such text.
 function logUnwrappedText() {
     if (screen.isDetached) return;
-    for (const text of [screen.toJSON()].flat().flatMap(findUnwrappedText))
+    for (const text of [screen.toJSON()].flat().flatMap(findUnwrappedText)) {
         console.error(`Text "${text}" is outside a Text component.`);
+    }
 }
 
 /** Starts the app from its icon, or from the link `url`. */
@@ -75,8 +76,9 @@ export const pressControl = (role, name) => pressElement(screen.getByRole(role, 
 export const pressButton = (name) => pressControl('button', name);
 
 export async function fillFields(textByLabel) {
-    for (const [label, text] of Object.entries(textByLabel))
+    for (const [label, text] of Object.entries(textByLabel)) {
         await fireEventAsync.changeText(screen.getByLabelText(label), text);
+    }
 }
 
 // Otherwise the first test to open a lazy screen would spend its own timeout on transpiling it.

@@ -100,8 +100,9 @@ function mockWatchers() {
 
 function mockRequest(operation, handleRequest = () => {}) {
     operation.mockImplementation(async (...args) => {
-        if (!server.getState().isReachable)
+        if (!server.getState().isReachable) {
             throw Object.assign(new Error('The server is unreachable.'), { code: 'unavailable' });
+        }
         return handleRequest(...args);
     });
 }

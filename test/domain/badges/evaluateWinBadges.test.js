@@ -1,4 +1,4 @@
-import judgeWinBadges from '../../../domain/badges/judgeWinBadges.js';
+import evaluateWinBadges from '../../../domain/badges/evaluateWinBadges.js';
 
 test.each([
     [0, ['first-win']],
@@ -7,7 +7,7 @@ test.each([
     [4, ['five-wins']],
     [5, []],
 ])('a win after %i earlier wins earns %j', (wins, expected) => {
-    expect(judgeWinBadges({ wins }, null)).toEqual(expected);
+    expect(evaluateWinBadges({ wins }, null)).toEqual(expected);
 });
 
 test.each([
@@ -15,5 +15,5 @@ test.each([
     [2, []],
     [3, ['giant-slayer']],
 ])('with 2 wins, beating a host who has %i earns %j', (hostWins, expected) => {
-    expect(judgeWinBadges({ wins: 2 }, { wins: hostWins })).toEqual(expected);
+    expect(evaluateWinBadges({ wins: 2 }, { wins: hostWins })).toEqual(expected);
 });

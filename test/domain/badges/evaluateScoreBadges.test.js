@@ -1,4 +1,4 @@
-import judgeScoreBadges from '../../../domain/badges/judgeScoreBadges.js';
+import evaluateScoreBadges from '../../../domain/badges/evaluateScoreBadges.js';
 import {
     createAmrapResult,
     createCappedResult,
@@ -18,7 +18,7 @@ function getBadges({
 }) {
     const score = { ...result, submittedAt: Date.parse(`2027-03-10T${utcTime}Z`) };
     const participant = buildParticipant({ profileId: 'rowan' });
-    return judgeScoreBadges({ workout, participant, score, utcOffsetMin }).badges;
+    return evaluateScoreBadges({ workout, participant, score, utcOffsetMin }).badges;
 }
 
 test.each([

@@ -15,21 +15,21 @@ function isFastFinish({ format, durationSec }, { finished, timeSec }) {
 }
 
 /**
- * Returns `participant`'s `{ badges, lastJudgedAt }` after the submission `score`, with the same
+ * Returns `participant`'s `{ badges, lastEvaluatedAt }` after the submission `score`, with the same
  * outcome for any order of submissions. Any submission at night earns "night" for good, whereas
- * "under-80" follows the latest one. `lastJudgedAt` is the latest judged `submittedAt`.
+ * "under-80" follows the latest one. `lastEvaluatedAt` is the latest evaluated `submittedAt`.
  */
-export default function judgeScoreBadges({ workout, participant, score, utcOffsetMin }) {
-    const lastJudgedAt = Math.max(participant.lastJudgedAt ?? 0, score.submittedAt);
+export default function evaluateScoreBadges({ workout, participant, score, utcOffsetMin }) {
+    const lastEvaluatedAt = Math.max(participant.lastEvaluatedAt ?? 0, score.submittedAt);
     const hasUnder80 =
-        score.submittedAt === lastJudgedAt
+        score.submittedAt === lastEvaluatedAt
             ? isFastFinish(workout, score)
             : participant.badges.includes('under-80');
     const hasNight = participant.badges.includes('night') || isNightScore(score, utcOffsetMin);
     const badges = [hasUnder80 && 'under-80', hasNight && 'night'].filter(Boolean);
-    return { badges, lastJudgedAt };
+    return { badges, lastEvaluatedAt };
 }
 
-export function isScoreJudged(participant, score) {
-    return participant.lastJudgedAt === score.submittedAt;
+export function isScoreEvaluated(participant, score) {
+    return participant.lastEvaluatedAt === score.submittedAt;
 }
