@@ -28,7 +28,8 @@ const config = {
 
 function getStateWithParent(path, options) {
     // No screen takes a query, and chat apps append their own tracking parameters.
-    const state = getStateFromPath(path.split(/[?#]/)[0].toLowerCase(), options);
+    const [pathname] = path.split(/[?#]/);
+    const state = getStateFromPath(pathname.replace(/^\/?D\//, '/d/'), options);
     const [rootRoute, route] = state?.routes ?? [];
     const parentName = PARENT_SCREENS[route?.name];
     if (!parentName) return state;

@@ -11,12 +11,14 @@ import { showToast } from '../stores/toastStore';
 // On a device's first sync, older awards were presumably seen elsewhere.
 const FIRST_SYNC_WINDOW_MS = 10 * MINUTE_MS;
 
+const getAwardId = ({ badgeCode, duelId }) => `${badgeCode}_${duelId}`;
+
 function announceNewAwards(awards) {
-    const seenAt = useSeenStore.getState().badgesSeenAt ?? getServerNow() - FIRST_SYNC_WINDOW_MS;
-    const newAwards = awards.filter(({ awardedAt }) => awardedAt > seenAt);
-    useSeenStore.setState({
-        badgesSeenAt: Math.max(seenAt, ...newAwards.map(({ awardedAt }) => awardedAt)),
-    });
+    const { announcedAwardIds } = useSeenStore.getState();
+    const newAwards = announcedAwardIds
+        ? awards.filter((award) => !announcedAwardIds.includes(getAwardId(award)))
+        : awards.filter(({ awardedAt }) => getServerNow() - awardedAt < FIRST_SYNC_WINDOW_MS);
+    useSeenStore.setState({ announcedAwardIds: awards.map(getAwardId) });
 
     for (const { code, title, rule } of BADGE_DEFINITIONS) {
         if (newAwards.some(({ badgeCode }) => badgeCode === code)) {

@@ -241,7 +241,7 @@ test.describe('past the deadline', () => {
         );
         await openTab(winnerPage, 'Profile');
         await expect(findByTestId(winnerPage, 'badge-first-win')).toHaveText(
-            /^First win\d+ \w+ \d{4}$/,
+            /^First win\d+ \w+ \d{4}Win a duel\.$/,
         );
     });
 });

@@ -152,8 +152,10 @@ test('a long board shows its top ten and links to the rest', async ({ page }) =>
     await expect(findByTestId(page, 'ranking-row')).toHaveCount(10);
     await pressButton(page, 'See all 12');
     await findByTestId(page, 'standings').getByText('Athlete 4').hover();
-    await page.mouse.wheel(0, 2000);
-    await expect(findText(page, 'Athlete 12')).toBeInViewport();
+    await expect(async () => {
+        await page.mouse.wheel(0, 300);
+        await expect(findText(page, 'Athlete 12')).toBeInViewport({ timeout: 300 });
+    }).toPass({ timeout: 30000 });
 });
 
 for (const [renderer, javaScriptEnabled] of [

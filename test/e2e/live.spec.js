@@ -109,6 +109,7 @@ test('the lobby closes when the host has been silent for 60 s', async ({
     lobby: { hostPage, guestPage, duel },
 }) => {
     await hostPage.close();
+    await updateStoredDuel(duel, { liveOpenedAt: new Date(Date.now() - 2 * MINUTE_MS) });
     await ageHeartbeat(duel, duel.hostId, MINUTE_MS);
     await expect(
         findText(guestPage, `${duel.hostName} lost connection before the start`),

@@ -73,7 +73,7 @@ export const useDraftStore = createAccountStore('drafts', {
     generatedWorkout: null,
 });
 export const useSeenStore = createAccountStore('seen', {
-    badgesSeenAt: null,
+    announcedAwardIds: null,
     celebratedShareCodes: [],
 });
 
