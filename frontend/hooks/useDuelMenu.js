@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { deleteDuel } from '../../backend/data';
 import { removeAttempt } from '../stores/attemptStore';
 import { requestConfirmation, showDialog } from '../stores/dialogStore';
+import { removeCachedDuel } from '../stores/duelCacheStore';
 import { removeOutboxEntry } from '../stores/outboxStore';
 import { showToast } from '../stores/toastStore';
 import useAsyncAction from './useAsyncAction';
@@ -28,6 +29,7 @@ export default function useDuelMenu(duel, { canDelete }) {
         removeAttempt(duel.shareCode);
         removeOutboxEntry(duel.shareCode);
         navigation.popTo('Root');
+        removeCachedDuel(duel.shareCode);
         showToast({ title: 'Duel deleted' });
     }
 

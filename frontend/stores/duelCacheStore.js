@@ -20,3 +20,10 @@ export function setActiveShareCodes(activeShareCodes) {
         ),
     }));
 }
+
+/** Drops a deleted duel without waiting for the server to purge its participants. */
+export function removeCachedDuel(shareCode) {
+    const { activeShareCodes } = useDuelCacheStore.getState();
+    if (activeShareCodes)
+        setActiveShareCodes(activeShareCodes.filter((code) => code !== shareCode));
+}

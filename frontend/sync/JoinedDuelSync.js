@@ -4,14 +4,14 @@ import { findPaceRival } from '../../domain/clock/paceRival';
 import { findRow, trimBoard } from '../../domain/duels/board';
 import { useLiveBoard } from '../hooks/useBoard';
 import useSubscription from '../hooks/useSubscription';
-import { cacheDuel } from '../stores/duelCacheStore';
+import { cacheDuel, removeCachedDuel } from '../stores/duelCacheStore';
 import { confirmDelivery } from '../stores/outboxStore';
 
 const CACHED_ROW_COUNT = 30;
 
 /** Keeps the saved copy of one joined duel current. */
 export default function JoinedDuelSync({ shareCode, profileId }) {
-    const { board } = useLiveBoard(shareCode);
+    const { board, isUnavailable } = useLiveBoard(shareCode);
     const { data: scoreDetails } = useSubscription(watchScoreDetails, { shareCode });
 
     useEffect(() => {
@@ -22,6 +22,10 @@ export default function JoinedDuelSync({ shareCode, profileId }) {
             paceRival: findPaceRival(board.rows, scoreDetails, profileId),
         });
     }, [board, scoreDetails, shareCode, profileId]);
+
+    useEffect(() => {
+        if (isUnavailable) removeCachedDuel(shareCode);
+    }, [isUnavailable, shareCode]);
 
     const ownScore = findRow(board, profileId)?.score;
     useEffect(() => {
