@@ -74,3 +74,8 @@ export const sampleServerTime = defineAction('sampleServerTime');
 export function reconnect() {
     defineAction('restartNetwork')().catch(() => {});
 }
+
+/** Stops the SDK's reconnection attempts, which cost battery and memory, until reconnect is called. */
+export function disconnect() {
+    defineAction('suspendNetwork')().catch(() => {});
+}

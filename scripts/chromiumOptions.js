@@ -2,7 +2,7 @@ import which from 'which';
 
 const executablePath =
     process.env.CHROMIUM_PATH ||
-    ['chromium', 'chromium-browser']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser']
         .map((name) => which.sync(name, { nothrow: true }))
         .find(Boolean);
 if (!executablePath) {
@@ -16,5 +16,6 @@ export default {
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--disable-background-networking',
         '--disable-quic',
+        '--disable-gpu',
     ],
 };

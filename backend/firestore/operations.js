@@ -23,3 +23,4 @@ export { default as deliverScore } from '../scores/deliverScore';
 export { default as watchScoreDetails } from '../scores/watchScoreDetails';
 export { default as watchScores } from '../scores/watchScores';
 export { default as restartNetwork } from './restartNetwork';
+export { default as suspendNetwork } from './suspendNetwork';

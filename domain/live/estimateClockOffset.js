@@ -1,11 +1,13 @@
 export const CLOCK_SAMPLE_COUNT = 5;
 
-const getRoundTripMs = ({ sentAt, acknowledgedAt }) => acknowledgedAt - sentAt;
-
-/** Returns server time minus device time. The error is at most half of the shortest round trip. */
+/**
+ * Returns server time minus device time. Each sample bounds the offset on both sides, and the
+ * tightest bounds can come from different samples. The error is at most half of the shortest round trip.
+ */
 export default function estimateClockOffset(samples) {
-    const fastest = samples.reduce((best, sample) =>
-        getRoundTripMs(sample) < getRoundTripMs(best) ? sample : best,
+    const upperBound = Math.min(...samples.map(({ serverTime, sentAt }) => serverTime - sentAt));
+    const lowerBound = Math.max(
+        ...samples.map(({ serverTime, acknowledgedAt }) => serverTime - acknowledgedAt),
     );
-    return Math.round(fastest.serverTime - (fastest.sentAt + fastest.acknowledgedAt) / 2);
+    return Math.round((lowerBound + upperBound) / 2);
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { Activity, useEffect } from 'react';
 import { getPhase } from '../../domain/clock/attemptState';
 import RedirectToDuel from '../components/2_duel/RedirectToDuel';
 import ClockCues from '../components/3_timer/ClockCues';
@@ -41,7 +41,7 @@ function Clock({ attempt, navigation }) {
     }, [phase, isFocused, navigation, shareCode]);
 
     const RunningView = area.isLandscape ? LandscapeClock : PortraitClock;
-    const CurrentView = phase === 'getSet' ? GetSetView : RunningView;
+    const viewProps = { attempt, controls, area };
     return (
         <Screen color="clockPage">
             {isFocused && <StatusBar style="light" hidden={area.isLandscape} />}
@@ -51,12 +51,11 @@ function Clock({ attempt, navigation }) {
                 onClose={() => navigation.goBack()}
             />
             {attempt.mode === 'live' && <RivalStrip attempt={attempt} scale={area.scale} />}
-            <CurrentView
-                attempt={attempt}
-                isPaused={phase === 'paused'}
-                controls={controls}
-                area={area}
-            />
+            {phase === 'getSet' && <GetSetView {...viewProps} />}
+            {/* Rendering it during the countdown keeps that work out of the start's frame. */}
+            <Activity mode={phase === 'getSet' ? 'hidden' : 'visible'}>
+                <RunningView {...viewProps} isPaused={phase === 'paused'} />
+            </Activity>
             <ClockCues attempt={attempt} />
         </Screen>
     );

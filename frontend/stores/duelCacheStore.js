@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { useDuelCacheStore } from './persistence/persistedStores';
 
 // Firestore's cache is memory-only on a phone, so joined duels are saved here for offline starts.
@@ -8,7 +9,7 @@ export const useCachedDuel = (shareCode) => useDuelCacheStore((state) => state.d
 export function cacheDuel(shareCode, cachedDuel) {
     // Most duels are unchanged at startup, and each save writes all of them.
     const previous = useDuelCacheStore.getState().duels[shareCode];
-    if (JSON.stringify(previous) === JSON.stringify(cachedDuel)) return;
+    if (isDeepEqual(previous, cachedDuel)) return;
     useDuelCacheStore.setState(({ duels }) => ({ duels: { ...duels, [shareCode]: cachedDuel } }));
 }
 

@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { create } from 'zustand';
-import { reconnect } from '../../backend/data';
+import { disconnect, reconnect } from '../../backend/data';
 
 const useNetworkStore = create(() => ({ isOnline: true, type: null }));
 
@@ -13,6 +13,7 @@ function applyNetworkState({ isConnected, type }) {
         !previous.isOnline || (previous.type !== null && previous.type !== type);
     // On a phone, Firestore has no connectivity monitor and would wait out a backoff of up to 60 s.
     if (isOnline && hasNewConnection) reconnect();
+    if (!isOnline && previous.isOnline) disconnect();
     useNetworkStore.setState({ isOnline, type });
 }
 

@@ -8,6 +8,8 @@ import { cacheDuel, removeCachedDuel } from '../stores/duelCacheStore';
 import { confirmDelivery } from '../stores/outboxStore';
 
 const CACHED_ROW_COUNT = 30;
+// Merges the snapshots of one commit into one save, after the visible screen has updated.
+const SAVE_DELAY_MS = 50;
 
 /** Keeps the saved copy of one joined duel current. */
 export default function JoinedDuelSync({ shareCode, profileId }) {
@@ -15,12 +17,18 @@ export default function JoinedDuelSync({ shareCode, profileId }) {
     const { data: scoreDetails } = useSubscription(watchScoreDetails, { shareCode });
 
     useEffect(() => {
-        if (!board || !scoreDetails) return;
-        cacheDuel(shareCode, {
-            board: trimBoard(board, CACHED_ROW_COUNT, profileId),
-            ownDetails: scoreDetails.find((details) => details.profileId === profileId) ?? null,
-            paceRival: findPaceRival(board.rows, scoreDetails, profileId),
-        });
+        if (!board || !scoreDetails) return undefined;
+        const timer = setTimeout(
+            () =>
+                cacheDuel(shareCode, {
+                    board: trimBoard(board, CACHED_ROW_COUNT, profileId),
+                    ownDetails:
+                        scoreDetails.find((details) => details.profileId === profileId) ?? null,
+                    paceRival: findPaceRival(board.rows, scoreDetails, profileId),
+                }),
+            SAVE_DELAY_MS,
+        );
+        return () => clearTimeout(timer);
     }, [board, scoreDetails, shareCode, profileId]);
 
     useEffect(() => {

@@ -1,7 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { renderToStaticMarkup } from 'react-dom/server';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { colors } from '../../frontend/theme/tokens.js';
 import { PAGE_ID } from '../../frontend/components/2_duel/prerenderIds.js';
 import { FAVICON_PATH, SERVICE_WORKER_PATH } from '../../domain/appPaths.js';
+import { BOOT_SCRIPT } from './bootScript.js';
+import getUsedCss from './getUsedCss.js';
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 // The prerendered page covers the app, which stays hidden until it can take over.
 const BASE_CSS = `html,body{height:100%;margin:0}body{display:flex;flex-direction:column;overflow:hidden}
@@ -9,17 +14,20 @@ main{position:relative;flex:1}#root,#${PAGE_ID}{position:absolute;inset:0;displa
 #${PAGE_ID}+#root{visibility:hidden}
 noscript{padding:8px;text-align:center;font:14px system-ui;color:${colors.warning};background:${colors.warningTint}}`;
 
-/** React escapes every value here. Only the build's own CSS is inserted as markup. */
+/** `content` is a prerendered page, or with `isShell` a placeholder that the app's first render replaces. */
 export default function HtmlDocument({
     manifest,
     title,
     head,
-    prerendered,
-    placeholder,
+    content,
+    isShell = false,
     children,
 }) {
+    const markup = renderToStaticMarkup(
+        <SafeAreaInsetsContext value={NO_INSETS}>{content}</SafeAreaInsetsContext>,
+    );
     // A cascade layer ranks these rules below the app's own copy, whatever the order of the two.
-    const css = `${BASE_CSS}${manifest.fontCss}@layer{${StyleSheet.getSheet().textContent}}`;
+    const css = `${BASE_CSS}${manifest.fontCss}@layer{${getUsedCss(markup)}}`;
     return (
         <html lang="en">
             <head>
@@ -37,14 +45,22 @@ export default function HtmlDocument({
             </head>
             <body>
                 <main>
-                    {prerendered && <div id={PAGE_ID}>{prerendered}</div>}
-                    <div id="root">{placeholder}</div>
+                    <div
+                        id={isShell ? 'root' : PAGE_ID}
+                        dangerouslySetInnerHTML={{ __html: markup }}
+                    />
+                    {!isShell && <div id="root" />}
                 </main>
                 <noscript>Turn on JavaScript to join a duel and run the clock.</noscript>
                 {children}
-                {manifest.scriptUrls.map((url) => (
-                    <script key={url} src={url} defer />
-                ))}
+                {isShell ? (
+                    manifest.scriptUrls.map((url) => <script key={url} src={url} defer />)
+                ) : (
+                    <script
+                        data-urls={manifest.scriptUrls.join(' ')}
+                        dangerouslySetInnerHTML={{ __html: BOOT_SCRIPT }}
+                    />
+                )}
             </body>
         </html>
     );

@@ -6,14 +6,14 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import createAppLinksRouter from './createAppLinksRouter.js';
 import createPageRouter from './createPageRouter.js';
-import { JOIN_SCRIPT_HASH } from './joinScript.js';
+import { BOOT_SCRIPT_HASH } from './bootScript.js';
 
 const CONTENT_HASH_PATTERN = /[\da-f]{32}/;
 
 function createSecurityHeaders(backendOrigins) {
     const directives = {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'", JOIN_SCRIPT_HASH],
+        scriptSrc: ["'self'", BOOT_SCRIPT_HASH],
         // React Native for Web writes inline styles.
         styleSrc: ["'self'", "'unsafe-inline'"],
         connectSrc: ["'self'", ...backendOrigins],

@@ -1,5 +1,4 @@
 import { renderToStaticMarkup } from 'react-dom/server';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import serialize from 'serialize-javascript';
 import describeChallenge, { UNAVAILABLE_MESSAGE } from '../../domain/duels/describeChallenge.js';
 import { buildDuelLink } from '../../domain/duels/shareCode.js';
@@ -9,15 +8,12 @@ import DuelUnavailableView from '../../frontend/components/2_duel/DuelUnavailabl
 import { BOARD_DATA_ID } from '../../frontend/components/2_duel/prerenderIds.js';
 import LoadingState from '../../frontend/components/common/LoadingState.js';
 import HtmlDocument from './HtmlDocument.js';
-import { JOIN_SCRIPT } from './joinScript.js';
 import { LINK_IMAGE_PATH } from '../../domain/appPaths.js';
-
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const createLink = (href) => ({ href, role: 'link' });
 
 function renderHtml(htmlDocument) {
-    return `<!DOCTYPE html>${renderToStaticMarkup(<SafeAreaInsetsContext value={NO_INSETS}>{htmlDocument}</SafeAreaInsetsContext>)}`;
+    return `<!DOCTYPE html>${renderToStaticMarkup(htmlDocument)}`;
 }
 
 function LinkCardTags({ title, description, origin, link }) {
@@ -58,7 +54,7 @@ export function renderDuelPage(manifest, { board, origin, now }) {
                     link={link}
                 />
             }
-            prerendered={
+            content={
                 <DuelPreviewView
                     board={board}
                     now={now}
@@ -72,7 +68,6 @@ export function renderDuelPage(manifest, { board, origin, now }) {
                 type="application/json"
                 dangerouslySetInnerHTML={{ __html: serialize(board, { isJSON: true }) }}
             />
-            <script dangerouslySetInnerHTML={{ __html: JOIN_SCRIPT }} />
         </HtmlDocument>,
     );
 }
@@ -82,7 +77,7 @@ export function renderUnavailablePage(manifest) {
         <HtmlDocument
             manifest={manifest}
             title={UNAVAILABLE_MESSAGE}
-            prerendered={<DuelUnavailableView homeLink={createLink('/')} />}
+            content={<DuelUnavailableView homeLink={createLink('/')} />}
         />,
     );
 }
@@ -92,7 +87,8 @@ export function renderShellPage(manifest) {
         <HtmlDocument
             manifest={manifest}
             title="Chalkoff"
-            placeholder={<LoadingState label="Chalking up…" />}
+            isShell
+            content={<LoadingState label="Chalking up…" />}
         />,
     );
 }

@@ -34,12 +34,15 @@ test('C4: 100 minutes fit a screen 320 wide', async ({ page }) => {
     await page.clock.fastForward(6005000);
     await expect(findClockDigits(page)).toHaveText(/^100:/);
 
-    const textBoxes = await findClockDigits(page).evaluate((element) => {
-        const range = document.createRange();
-        range.selectNodeContents(element);
-        return Array.from(range.getClientRects(), ({ left, right }) => left >= 0 && right <= 320);
-    });
-    expect(textBoxes).toEqual([true]);
+    const glyphsFit = await findClockDigits(page).evaluate((element) =>
+        Array.from(element.children, (glyph) => {
+            const range = document.createRange();
+            range.selectNodeContents(glyph);
+            const { left, right } = range.getBoundingClientRect();
+            return left >= 0 && right <= 320;
+        }),
+    );
+    expect(glyphsFit).toEqual(Array('100:05'.length).fill(true));
 });
 
 test.describe('offline', () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Play from 'lucide-react-native/icons/play';
 import TimerIcon from 'lucide-react-native/icons/timer';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findRow } from '../../../domain/duels/board';
 import { formatTimeLeft } from '../../../domain/duels/deadline';
@@ -32,7 +33,7 @@ function RankDisc({ rank }) {
     );
 }
 
-export default function ActiveDuelCard({ board, profileId, now }) {
+function ActiveDuelCard({ board, profileId, now }) {
     const navigation = useNavigation();
     const { workout, shareCode, deadline } = board.duel;
     const timeLeft = isDuelActive(board.duel, now)
@@ -53,6 +54,8 @@ export default function ActiveDuelCard({ board, profileId, now }) {
         </Card>
     );
 }
+
+export default memo(ActiveDuelCard);
 
 const styles = StyleSheet.create({
     summary: { flex: 1, gap: 5 },

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo, useLayoutEffect, useRef } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import formatScore from '../../../domain/scores/formatScore';
@@ -42,4 +43,5 @@ function MovingRow({ row, index, height, workout, details, isOwn }) {
     );
 }
 
-export default memo(MovingRow);
+// Every snapshot rebuilds all rows, so they are compared by value.
+export default memo(MovingRow, isDeepEqual);

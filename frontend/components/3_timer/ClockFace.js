@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { formatElapsedDigits, getElapsedSec } from '../../../domain/clock/clockDisplay';
-import useAttemptValue from '../../hooks/useAttemptValue';
+import { formatElapsedDigits } from '../../../domain/clock/clockDisplay';
+import useDisplayedSec from '../../hooks/clock/useDisplayedSec';
 import layout from '../../theme/layout';
 import { colors } from '../../theme/tokens';
 import LedDigits, { measureLedText } from '../common/LedDigits';
@@ -10,7 +10,7 @@ const DIGIT_HEIGHT_RATIO = 0.82;
 
 /** The digits and progress bar, as large as `width` and `height` allow. Only this renders on a tick. */
 export default function ClockFace({ attempt, isPaused, width, height }) {
-    const elapsedSec = useAttemptValue(attempt, getElapsedSec);
+    const elapsedSec = useDisplayedSec(attempt);
     const digits = formatElapsedDigits(attempt.workout, elapsedSec);
     const size = Math.floor(Math.min(width / measureLedText(digits), height * DIGIT_HEIGHT_RATIO));
     const track = {

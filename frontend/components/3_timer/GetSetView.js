@@ -1,16 +1,15 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { COUNTDOWN_SEC } from '../../../domain/clock/attemptTransitions';
-import { getElapsedSec } from '../../../domain/clock/clockDisplay';
 import { describeLine } from '../../../domain/workouts/describeWorkout';
 import getRoundLines from '../../../domain/workouts/getRoundLines';
-import useAttemptValue from '../../hooks/useAttemptValue';
+import useDisplayedSec from '../../hooks/clock/useDisplayedSec';
 import { useProfile } from '../../stores/sessionStore';
 import ClockText from './ClockText';
 import CountdownDigit from './CountdownDigit';
 
 export default function GetSetView({ attempt, controls, area }) {
     const { loadUnit } = useProfile();
-    const remainingSec = Math.max(-useAttemptValue(attempt, getElapsedSec), 1);
+    const remainingSec = Math.max(-useDisplayedSec(attempt), 1);
     const isCountingDown = remainingSec <= COUNTDOWN_SEC;
     const canSkip = attempt.mode === 'solo' && !isCountingDown;
     const [firstLine] = getRoundLines(attempt.workout, 0);

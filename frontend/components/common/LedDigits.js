@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../theme/tokens';
 import { fonts } from '../../theme/typography';
@@ -27,49 +28,60 @@ function createGlowStyle(radius) {
     });
 }
 
-/** Draws `text` in seven-segment digits of height `size`, over their unlit segments. */
-export default function LedDigits({ text, size, testID }) {
+const LedText = memo(function LedText({ text, size, left, isLit }) {
     const glowRadius = Math.min(size * GLOW_RADIUS, MAX_GLOW_RADIUS);
-    const width = measureLedText(text) * size;
-    // A phone clips a text shadow to the text's box, so each layer extends past the digits.
+    // A phone clips a text shadow to the text's box, so the box extends past the digits.
     const overhang = Math.ceil(glowRadius * 1.5);
-    const layerStyle = {
+    const box = {
         top: -overhang,
-        left: -overhang,
-        width: width + overhang * 2,
+        left: left - overhang,
+        width: measureLedText(text) * size + overhang * 2,
         paddingVertical: overhang,
         fontSize: size,
         lineHeight: size,
     };
     return (
-        <View aria-hidden style={[styles.digits, { width, height: size }]}>
-            <Text
-                allowFontScaling={false}
-                testID="unlit-segments"
-                style={[styles.layer, layerStyle, styles.unlit]}
-            >
-                {text.replace(/\d/g, '8')}
-            </Text>
-            <Text
-                allowFontScaling={false}
-                testID={testID}
-                style={[styles.layer, layerStyle, styles.lit, createGlowStyle(glowRadius)]}
-            >
-                {text}
-            </Text>
+        <Text
+            allowFontScaling={false}
+            style={[styles.text, box, isLit && [styles.lit, createGlowStyle(glowRadius)]]}
+        >
+            {text}
+        </Text>
+    );
+});
+
+/** Draws `text` in seven-segment digits of height `size`. A change repaints only its own digit. */
+export default function LedDigits({ text, size, testID }) {
+    return (
+        <View
+            aria-hidden
+            style={[styles.digits, { width: measureLedText(text) * size, height: size }]}
+        >
+            <LedText text={text.replace(/\d/g, '8')} size={size} left={0} isLit={false} />
+            <View testID={testID} style={StyleSheet.absoluteFill}>
+                {[...text].map((character, index) => (
+                    <LedText
+                        key={index}
+                        text={character}
+                        size={size}
+                        left={measureLedText(text.slice(0, index)) * size}
+                        isLit
+                    />
+                ))}
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     digits: { pointerEvents: 'none' },
-    layer: {
+    text: {
         position: 'absolute',
+        color: colors.ledUnlit,
         fontFamily: fonts.led,
         textAlign: 'center',
         includeFontPadding: false,
         userSelect: 'none',
     },
-    unlit: { color: colors.ledUnlit },
     lit: { color: colors.led },
 });
