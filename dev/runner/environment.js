@@ -3,6 +3,11 @@ import { DEFAULT_BASE_PORT, getFunctionsUrl, getPorts, PROJECT_ID } from '../pro
 export const LOOPBACK_HOST = '127.0.0.1';
 export const ports = getPorts(Number(process.env.CHALKOFF_PORT || DEFAULT_BASE_PORT));
 
+if (!Number.isInteger(ports.app)) {
+    console.error(`CHALKOFF_PORT must be a port number, not "${process.env.CHALKOFF_PORT}".`);
+    process.exit(1);
+}
+
 export const appUrl = `http://${LOOPBACK_HOST}:${ports.app}`;
 export const authUrl = `http://${LOOPBACK_HOST}:${ports.auth}`;
 export const inboxUrl = `http://${LOOPBACK_HOST}:${ports.inbox}`;

@@ -25,6 +25,7 @@ export function setActiveShareCodes(activeShareCodes) {
 /** Drops a deleted duel without waiting for the server to purge its participants. */
 export function removeCachedDuel(shareCode) {
     const { activeShareCodes } = useDuelCacheStore.getState();
-    if (activeShareCodes)
+    if (activeShareCodes) {
         setActiveShareCodes(activeShareCodes.filter((code) => code !== shareCode));
+    }
 }

@@ -1,13 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { watchBadgeAwards } from '../../backend/data';
 import BADGE_DEFINITIONS from '../../domain/badges/badgeDefinitions';
-import { MINUTE_MS } from '../../domain/time/units';
+import { DAY_MS, MINUTE_MS } from '../../domain/time/units';
 import BadgeDisc from '../components/common/BadgeDisc';
 import useSubscription from '../hooks/useSubscription';
 import { useSeenStore } from '../stores/persistence/persistedStores';
 import { getServerNow } from '../stores/timeSource';
 import { showToast } from '../stores/toastStore';
 
+// Bounds the reads at each launch.
+const WATCH_WINDOW_MS = 30 * DAY_MS;
 // On a device's first sync, older awards were presumably seen elsewhere.
 const FIRST_SYNC_WINDOW_MS = 10 * MINUTE_MS;
 
@@ -32,7 +34,8 @@ function announceNewAwards(awards) {
 }
 
 export default function useBadgeAnnouncements(profileId) {
-    const { data: awards } = useSubscription(watchBadgeAwards, { profileId });
+    const [since] = useState(() => getServerNow() - WATCH_WINDOW_MS);
+    const { data: awards } = useSubscription(watchBadgeAwards, { profileId, since });
     useEffect(() => {
         if (awards) announceNewAwards(awards);
     }, [awards]);
