@@ -68,6 +68,8 @@ function createScreenProject(platform) {
 }
 
 export default {
+    // The default leaves one worker on two cores.
+    maxWorkers: '100%',
     testTimeout: 60000,
     projects: [
         ...['domain', 'rules', 'functions'].map(createNodeProject),

@@ -16,7 +16,7 @@ import {
     shiftWallClock,
     suspendApp,
 } from './support/fakeDevice';
-import { countRound, getClockDigits, startClock } from './support/scenarios';
+import { countRound, getClockDigits, getClockGlyphs, startClock } from './support/scenarios';
 
 const START_SOUNDS = ['countdown', 'countdown', 'countdown', 'start'];
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -218,8 +218,8 @@ describe('the display', () => {
 
     test('fits the digits between the side insets in landscape', async () => {
         await rotateToLandscape();
-        const { style, children } = screen.getByTestId('clock-digits', INCLUDE_HIDDEN).props;
-        const digitsWidth = measureLedText(children) * StyleSheet.flatten(style).fontSize;
+        const { style } = getClockGlyphs()[0].props;
+        const digitsWidth = measureLedText(getClockDigits()) * StyleSheet.flatten(style).fontSize;
         const safeWidth = LANDSCAPE.width - LANDSCAPE.insets.left - LANDSCAPE.insets.right;
 
         expect(digitsWidth).toBeLessThanOrEqual(safeWidth);

@@ -33,6 +33,13 @@ export async function setConnectivity(isOnline) {
 
 export const countRound = () => pressElement(screen.getByTestId('round-target'));
 
+export function getClockGlyphs() {
+    const options = { includeHiddenElements: true };
+    const digits = within(screen.getByRole('timer')).getByTestId('clock-digits', options);
+    return within(digits).getAllByText(/./, options);
+}
+
 export const getClockDigits = () =>
-    within(screen.getByRole('timer')).getByTestId('clock-digits', { includeHiddenElements: true })
-        .props.children;
+    getClockGlyphs()
+        .map(({ props }) => props.children)
+        .join('');
