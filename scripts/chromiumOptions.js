@@ -17,5 +17,6 @@ export default {
         '--disable-background-networking',
         '--disable-quic',
         '--disable-gpu',
+        '--font-render-hinting=none',
     ],
 };

@@ -42,6 +42,8 @@ import {
 import { gatherInLobby, recordShownDigits, shiftDeviceClock } from './support/liveActions.js';
 import { expect, test } from './support/test.js';
 
+test.describe.configure({ retries: 0 });
+
 test('check 1: first sign-in', async ({ page }) => {
     await getNameRef('Rowan9').delete();
     await page.goto('/');

@@ -73,14 +73,18 @@ test('tapping where one stopped gives the reps at the cap', async ({ page }) => 
 });
 
 test('an unsubmitted result survives a restart', async ({ page }) => {
-    await startSoloClockAsHost(page, await createTestDuel());
+    const duel = await createTestDuel();
+    await startSoloClockAsHost(page, duel);
     await countRounds(page, 3, 100000);
     await page.clock.fastForward('12:00');
     await fillFields(page, { 'Extra reps': '9', Note: 'Grip went' });
     await page.goto('/');
     await pressButton(page, 'Log your score');
     await pressButton(page, 'Submit score');
-    await expect(findByTestId(page, 'ranking-row')).toContainText('Grip went3 + 9');
+    await expect
+        .poll(() => readDuelDocuments(duel, 'scores'))
+        .toMatchObject([{ rounds: 3, extraReps: 9 }]);
+    expect(await readDuelDocuments(duel, 'scoreDetails')).toMatchObject([{ note: 'Grip went' }]);
 });
 
 test('a worse repeat attempt asks before it replaces the score', async ({ page }) => {
