@@ -17,14 +17,17 @@ function matchesRequest(workout, { equipment, format, durationSec }) {
     );
 }
 
-/** Returns a validated workout from `plan`, or null if its retry is invalid or throws as well. */
-export default function generateValidWorkout(request, random, plan = planWorkout) {
+/** Returns a validated workout from `plan`, or null if its retry fails too. `onFailure` gets each cause. */
+export default function generateValidWorkout(request, random, { plan = planWorkout, onFailure }) {
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
         try {
             const workout = workoutSchema.parse(plan(request, random));
             if (matchesRequest(workout, request)) return workout;
-        } catch {
-            // A planner error and a schema error each use up one attempt.
+            onFailure(
+                new Error('The workout differs from the requested format, duration or equipment.'),
+            );
+        } catch (error) {
+            onFailure(error);
         }
     }
     return null;

@@ -5,7 +5,6 @@ import { EMPHASES, EQUIPMENT, FORMATS } from '../workouts/constants.js';
 const EQUIPMENT_MESSAGE = 'Choose equipment from the list.';
 const DURATION_MESSAGE = `Choose ${MIN_COACH_DURATION_MIN} to ${MAX_COACH_DURATION_MIN} minutes.`;
 
-/** Validates the generateWorkout request, for the form and the server. */
 const generationRequestSchema = z.object(
     {
         equipment: z

@@ -1,6 +1,5 @@
 import { generateWorkout } from '../../backend/callables';
 import countRemainingGenerations from '../../domain/quota/countRemainingGenerations';
-import { getUsedCount } from '../../domain/quota/dailyUsage';
 import { formatLimitMessage, GENERATION_QUOTA } from '../../domain/quota/quotas';
 import formatCount from '../../domain/text/formatCount';
 import { useDraftStore } from '../stores/persistence/persistedStores';
@@ -14,10 +13,7 @@ export default function useWorkoutGeneration(request) {
     const profile = useProfile();
     const now = useNow();
     const generation = useAsyncAction(async () => {
-        const { workout } = await generateWorkout({
-            ...request,
-            usedCountHint: getUsedCount(profile.generationUsage, now),
-        });
+        const { workout } = await generateWorkout(request);
         if (isCurrentAccount(profile.id)) useDraftStore.setState({ generatedWorkout: workout });
     }, describeFailure);
 

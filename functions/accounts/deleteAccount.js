@@ -2,8 +2,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { getProfileId } from '../../domain/profiles/profileIds.js';
 import parseRequest from '../callables/parseRequest.js';
-import { database, getProfileRef } from '../database.js';
-import getActiveMarkerRef from '../quota/getActiveMarkerRef.js';
+import { getProfileRef } from '../database.js';
 import { deleteAuthUser } from './authUsers.js';
 import deleteProfileData from './deleteProfileData.js';
 
@@ -19,12 +18,7 @@ function ignoreMissingProfile(error) {
 export default async function deleteAccount({ uid, data, now }) {
     parseRequest(emptyRequestSchema, data);
     const profileRef = getProfileRef(getProfileId(uid));
-    await database
-        .batch()
-        .update(profileRef, { deleting: true })
-        .delete(getActiveMarkerRef(profileRef))
-        .commit()
-        .catch(ignoreMissingProfile);
+    await profileRef.update({ deleting: true }).catch(ignoreMissingProfile);
     await deleteAuthUser(uid);
     await profileRef.update({ authSubject: null }).catch(ignoreMissingProfile);
     await deleteProfileData(profileRef.id, now);

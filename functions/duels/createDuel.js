@@ -22,7 +22,8 @@ export default async function createDuel({ uid, data, now }) {
         if (requestSnapshot.exists) return { shareCode: requestSnapshot.get('shareCode') };
 
         const batch = database.batch();
-        chargeQuota(batch, { profileSnapshot, quota: DUEL_QUOTA, now });
+        const { updateTime } = profileSnapshot;
+        chargeQuota(batch, { profile: host, updateTime, quota: DUEL_QUOTA, now });
         const shareCode = writeNewDuel(batch, { host, request, now });
         await batch.create(requestRef, { shareCode }).commit();
         return { shareCode };

@@ -9,7 +9,7 @@ const CONFLICT_CODES = [
 ];
 
 /** Returns whether `error` is a commit's failed `exists` or `lastUpdateTime` precondition. */
-export const isConflict = (error) => CONFLICT_CODES.includes(error.code);
+const isConflict = (error) => CONFLICT_CODES.includes(error.code);
 
 /**
  * Repeats `readAndCommit` until its preconditions hold. Unlike transactions, parallel calls hold

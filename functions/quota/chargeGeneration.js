@@ -1,52 +1,30 @@
-import { getResetTime, getUtcDay } from '../../domain/quota/dailyUsage.js';
+import { LRUCache } from 'lru-cache';
 import { GENERATION_QUOTA } from '../../domain/quota/quotas.js';
+import { MINUTE_MS } from '../../domain/time/units.js';
 import { database, getProfileRef } from '../database.js';
-import retryOnConflict, { isConflict } from '../firestore/retryOnConflict.js';
+import retryOnConflict from '../firestore/retryOnConflict.js';
 import requireActiveProfile from '../profiles/requireActiveProfile.js';
 import chargeQuota from './chargeQuota.js';
-import getActiveMarkerRef from './getActiveMarkerRef.js';
 
-const ACTIVE_MARKER = { isActive: true };
+// Each profile as this instance last wrote it, which saves a regeneration the read. A stale entry
+// fails the commit's precondition.
+const writtenVersions = new LRUCache({ max: 1000, ttl: 10 * MINUTE_MS });
 
-// The nth generation of a day writes slot n. A commit can then verify a claimed count with no
-// read: the count is n exactly when slot n exists and slot n + 1 does not.
-const getSlotRef = (profileRef, count, now) =>
-    profileRef.collection('quota').doc(`generation-${getUtcDay(now)}-${count}`);
-const buildSlot = (now) => ({ expiresAt: new Date(getResetTime(now)) });
-
-/** Resolves to today's new count, or to null, with nothing charged, if a precondition fails. */
-async function chargeFromHint(profileRef, usedCountHint, now) {
-    const count = usedCountHint + 1;
-    if (count > GENERATION_QUOTA.limit) return null;
-
-    const batch = database.batch().update(getActiveMarkerRef(profileRef), ACTIVE_MARKER);
-    if (usedCountHint > 0) batch.update(getSlotRef(profileRef, usedCountHint, now), buildSlot(now));
-    batch.create(getSlotRef(profileRef, count, now), buildSlot(now));
-    batch.update(profileRef, { [GENERATION_QUOTA.usageField]: { day: getUtcDay(now), count } });
-    try {
-        await batch.commit();
-        return count;
-    } catch (error) {
-        if (isConflict(error)) return null;
-        throw error;
-    }
+async function readProfileVersion(profileId) {
+    const snapshot = await getProfileRef(profileId).get();
+    return { profile: requireActiveProfile(snapshot), updateTime: snapshot.updateTime };
 }
 
-async function chargeFromProfile(profileRef, now) {
-    const profileSnapshot = await profileRef.get();
-    requireActiveProfile(profileSnapshot);
+/** Charges one generation and resolves to the updated profile. */
+export default function chargeGeneration(profileId, now) {
+    return retryOnConflict(async () => {
+        const version = writtenVersions.get(profileId) ?? (await readProfileVersion(profileId));
+        writtenVersions.delete(profileId);
 
-    const batch = database.batch();
-    const count = chargeQuota(batch, { profileSnapshot, quota: GENERATION_QUOTA, now });
-    batch.set(getActiveMarkerRef(profileRef), ACTIVE_MARKER);
-    batch.set(getSlotRef(profileRef, count, now), buildSlot(now));
-    await batch.commit();
-    return count;
-}
-
-/** Charges one generation and resolves to today's count. A correct hint saves a round trip. */
-export default async function chargeGeneration({ profileId, usedCountHint, now }) {
-    const profileRef = getProfileRef(profileId);
-    const count = await chargeFromHint(profileRef, usedCountHint, now);
-    return count ?? retryOnConflict(() => chargeFromProfile(profileRef, now));
+        const batch = database.batch();
+        const profile = chargeQuota(batch, { ...version, quota: GENERATION_QUOTA, now });
+        const [{ writeTime }] = await batch.commit();
+        writtenVersions.set(profileId, { profile, updateTime: writeTime });
+        return profile;
+    });
 }

@@ -11,7 +11,8 @@ const request = {
     durationSec: 720,
 };
 const validWorkout = buildAmrapWorkout();
-const generateWith = (plan) => generateValidWorkout(request, createRandom(1), plan);
+const generateWith = (plan, onFailure = jest.fn()) =>
+    generateValidWorkout(request, createRandom(1), { plan, onFailure });
 
 function throwError() {
     throw new Error('The planner failed.');
@@ -41,6 +42,12 @@ describe.each([
         expect(
             generateWith(jest.fn(() => validWorkout).mockImplementationOnce(failingPlan)),
         ).toEqual(validWorkout);
+    });
+
+    test('is reported', () => {
+        const onFailure = jest.fn();
+        generateWith(failingPlan, onFailure);
+        expect(onFailure).toHaveBeenCalledWith(expect.any(Error));
     });
 
     test('gives null after one retry', () => {
