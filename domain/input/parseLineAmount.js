@@ -15,7 +15,7 @@ function splitScheme(text) {
 
 /**
  * Parses "15", "400 m", "1:30" or "21-15-9" into `{ quantity, quantities, unit }`; returns null when
- * it is unreadable. A unit in `text` overrides `defaultUnit`.
+ * it is unreadable or mixes units. A unit in `text` overrides `defaultUnit`.
  */
 export default function parseLineAmount(text, defaultUnit) {
     const normalized = normalizeNumericText(text);
@@ -24,11 +24,13 @@ export default function parseLineAmount(text, defaultUnit) {
         return quantity === null ? null : { quantity, quantities: null, unit: 'sec' };
     }
 
-    const quantities = splitScheme(normalized).map((item) => parseQuantity(item));
-    if (quantities.includes(null)) return null;
+    const items = splitScheme(normalized);
+    const quantities = items.map((item) => parseQuantity(item));
+    const typedUnits = [...new Set(items.map(detectQuantityUnit).filter(Boolean))];
+    if (quantities.includes(null) || typedUnits.length > 1) return null;
     return {
         quantity: quantities.find((quantity) => quantity > 0) ?? 0,
         quantities: quantities.length > 1 ? quantities : null,
-        unit: detectQuantityUnit(normalized) ?? defaultUnit,
+        unit: typedUnits[0] ?? defaultUnit,
     };
 }

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import classifyLines from '../../coach/classifyLines.js';
-import parseDurationResult from '../../input/parseDurationResult.js';
 import parseLineAmount from '../../input/parseLineAmount.js';
 import parseQuantity from '../../input/parseQuantity.js';
 import { AMRAP } from '../constants.js';
 import workoutSchema from '../workoutSchema.js';
 import parseLineLoads from './parseLineLoads.js';
+import parseWorkoutDuration from './parseWorkoutDuration.js';
 
 const FORM_FIELD_BY_WORKOUT_FIELD = {
     durationSec: 'duration',
@@ -50,7 +50,7 @@ function parseFields(values, reportError) {
             reportError(['lines', index, field], message),
         ),
     );
-    const { seconds = PLACEHOLDER_DURATION_SEC, error } = parseDurationResult(values.duration);
+    const { seconds = PLACEHOLDER_DURATION_SEC, error } = parseWorkoutDuration(values.duration);
     if (error) reportError(['duration'], error);
 
     const typedLoadUnits = [

@@ -56,7 +56,22 @@ test('"95/65 lb" in the load field sets both loads and the unit', () => {
     });
 });
 
+test.each(['400-800-1k', '0.4km-0.8km-1km', '400m-800-1000'])(
+    '%j is a scheme in metres',
+    (text) => {
+        expect(parseLineAmount(text, 'reps')).toMatchObject({
+            quantities: [400, 800, 1000],
+            unit: 'm',
+        });
+    },
+);
+
+test.each(['7.5', ' 7,5 ', '7:30', '7.5 min'])('a length of %j is 450 seconds', (duration) => {
+    expect(workoutFormSchema.parse(buildValues({}, { duration })).durationSec).toBe(450);
+});
+
 test.each([
+    ['a scheme with two units', { amount: '400m-20cal' }, {}, 'lines.0.amount'],
     ['a heavier second load', { load: '20', altLoad: '30' }, {}, 'lines.0.altLoad'],
     ['a scheme in an AMRAP', { amount: '21-15-9' }, { format: 'AMRAP' }, 'lines.0.amount'],
     ['a scheme against other rounds', { amount: '21-15-9' }, { rounds: '5' }, 'lines.0.amount'],
