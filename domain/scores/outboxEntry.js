@@ -1,6 +1,8 @@
+import { isSameResult } from './scoreResult.js';
+
 /**
  * Creates the queued form of `submission`. `replaceableIds` lists the stored submissions that it may
- * overwrite: the one its author saw (null for none), and any earlier entry from this device whose
+ * overwrite: first the one its author saw (null for none), then any entry from this device whose
  * acknowledgement may have been lost.
  */
 export function createOutboxEntry(submission, knownScore, previousEntry) {
@@ -8,7 +10,8 @@ export function createOutboxEntry(submission, knownScore, previousEntry) {
         ? [...previousEntry.replaceableIds, previousEntry.submissionId]
         : [];
     const replaceableIds = [...new Set([knownScore?.submissionId ?? null, ...previousIds])];
-    return { ...submission, replaceableIds, state: 'pending' };
+    const changesResult = !knownScore || !isSameResult(knownScore, submission.result);
+    return { ...submission, replaceableIds, changesResult, state: 'pending' };
 }
 
 /** Returns 'delivered', 'superseded', or 'pending' when `entry` may overwrite `storedScore`. */

@@ -44,6 +44,7 @@ export default function useScoreContext(shareCode) {
         attempt,
         workout: attempt?.workout ?? boardState.board?.duel.workout,
         previousScore,
+        postedNote: postedScore?.note ?? null,
         // An edit made before the posted note and splits have loaded would erase them.
         isAwaitingDetails: !attempt && Boolean(postedScore) && !cachedDuel,
         initialScore: clockScore ?? previousScore ?? BLANK_SCORE,

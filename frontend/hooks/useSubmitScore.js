@@ -1,25 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { fitSplitsToResult } from '../../domain/scores/attemptResult';
 import formatScore from '../../domain/scores/formatScore';
-import { isWorseResult, wouldCloseDuel } from '../../domain/scores/submissionChecks';
+import { wouldCloseDuel } from '../../domain/scores/submissionChecks';
 import { switchToDuelScreen } from '../navigation/duelNavigation';
 import { removeAttempt } from '../stores/attemptStore';
 import { requestConfirmation } from '../stores/dialogStore';
-import { enqueueScore } from '../stores/outboxStore';
+import { useIsOnline } from '../stores/networkStore';
+import { enqueueScore, waitForDelivery } from '../stores/outboxStore';
 import { getServerNow } from '../stores/timeSource';
+import confirmReplacement from './confirmReplacement';
 import useAsyncAction from './useAsyncAction';
 
-async function confirmReplacement({ attempt, workout, previousScore }, result) {
-    if (!attempt || !previousScore || !isWorseResult(workout, result, previousScore.result)) {
-        return true;
-    }
-    return requestConfirmation({
-        title: 'Replace your better score?',
-        message: `You already have ${formatScore(workout, previousScore.result)}. This attempt is ${formatScore(workout, result)}.`,
-        confirmLabel: 'Replace it',
-        tone: 'danger',
-    });
-}
+// Lets the request leave before the Leaderboard's render, and on a fast link avoids a flash of "pending".
+const DELIVERY_WAIT_MS = 120;
 
 async function confirmClosing({ boardState, ownRow, workout }, result) {
     if (!ownRow || !wouldCloseDuel(boardState.board, ownRow, getServerNow())) return true;
@@ -35,10 +28,14 @@ async function confirmClosing({ boardState, ownRow, workout }, result) {
 /** `context` is the return value of useScoreContext. */
 export default function useSubmitScore(context) {
     const navigation = useNavigation();
-    const { shareCode, profileId, workout, initialScore, ownRow } = context;
+    const isOnline = useIsOnline();
+    const { shareCode, profileId, workout, attempt, previousScore, initialScore, ownRow } = context;
     return useAsyncAction(async ({ result, note }) => {
+        // An edit of the posted score is deliberate, so only a new attempt is compared with it.
+        const previousResult = attempt && previousScore?.result;
         const isConfirmed =
-            (await confirmReplacement(context, result)) && (await confirmClosing(context, result));
+            (await confirmReplacement(workout, result, previousResult)) &&
+            (await confirmClosing(context, result));
         if (!isConfirmed || !navigation.isFocused()) return;
 
         const splitsSec = fitSplitsToResult(workout, initialScore.splitsSec, result);
@@ -46,7 +43,8 @@ export default function useSubmitScore(context) {
             { shareCode, profileId, workout, result, note, splitsSec, mode: initialScore.mode },
             ownRow?.score,
         );
-        switchToDuelScreen('Leaderboard', shareCode);
+        if (isOnline) await waitForDelivery(shareCode, DELIVERY_WAIT_MS);
+        if (navigation.isFocused()) switchToDuelScreen('Leaderboard', shareCode);
         removeAttempt(shareCode);
     });
 }

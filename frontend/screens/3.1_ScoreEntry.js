@@ -15,5 +15,5 @@ export default function ScoreEntry({ route }) {
     }
 
     // A note edited on another device can arrive after the first render, and must reach the form.
-    return <ScoreForm key={context.initialScore.note} context={context} />;
+    return <ScoreForm key={context.postedNote} context={context} />;
 }

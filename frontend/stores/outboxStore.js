@@ -27,6 +27,21 @@ export async function enqueueScore(submission, knownScore) {
     );
 }
 
+/** Resolves once the entry of `shareCode` is no longer pending, or after `timeoutMs`. */
+export function waitForDelivery(shareCode, timeoutMs) {
+    return new Promise((resolve) => {
+        const timer = setTimeout(stopWaiting, timeoutMs);
+        const unsubscribe = useOutboxStore.subscribe(({ entries }) => {
+            if (entries[shareCode]?.state !== 'pending') stopWaiting();
+        });
+        function stopWaiting() {
+            clearTimeout(timer);
+            unsubscribe();
+            resolve();
+        }
+    });
+}
+
 export function removeOutboxEntry(shareCode) {
     useOutboxStore.setState(({ entries }) => ({ entries: omitKey(entries, shareCode) }));
 }

@@ -103,18 +103,6 @@ test.describe('a cut connection', () => {
             await pressButton(page, 'Join this duel');
             await expectJoinedOnce(page, duel);
         });
-
-        test(`submit cut ${step} scores once`, async ({ page }) => {
-            const duel = await createTestDuel();
-            await openDuelAs(page, duel.host, duel);
-            await injectFault(page);
-            await Promise.all([
-                page.waitForEvent('requestfailed'),
-                logScore(page, { Rounds: '4' }),
-            ]);
-            await restoreNetwork(page);
-            await expectScoredOnce(page, duel);
-        });
     }
 
     test('join cut after the write joins once', async ({ page }) => {
@@ -122,6 +110,30 @@ test.describe('a cut connection', () => {
         await dropResponses(page, FIRESTORE_COMMIT);
         await pressButton(page, 'Join this duel');
         await expectJoinedOnce(page, duel);
+    });
+
+    test('submit cut before the write scores once', async ({ page }) => {
+        const duel = await createTestDuel();
+        await openDuelAs(page, duel.host, duel);
+        await dropRequests(page, FIRESTORE_COMMIT);
+        await Promise.all([page.waitForEvent('requestfailed'), logScore(page, { Rounds: '4' })]);
+        await restoreNetwork(page);
+        await expectScoredOnce(page, duel);
+    });
+
+    test('a note edit cut before the read is stored', async ({ page }) => {
+        const duel = await createTestDuel();
+        await openDuelAs(page, duel.host, duel);
+        await logScore(page, { Rounds: '4' });
+        await expectScoredOnce(page, duel);
+        await dropRequests(page, FIRESTORE_READ);
+        await pressButton(page, 'Edit your score');
+        await fillFields(page, { Note: 'Unbroken' });
+        await Promise.all([page.waitForEvent('requestfailed'), pressButton(page, 'Submit score')]);
+        await restoreNetwork(page);
+        await expect
+            .poll(() => readDuelDocuments(duel, 'scoreDetails'))
+            .toMatchObject([{ note: 'Unbroken' }]);
     });
 
     test('submit cut after the write scores once', async ({ page }) => {

@@ -24,6 +24,7 @@ import {
     dropResponses,
     FIRESTORE_COMMIT,
     FIRESTORE_READ,
+    FIRESTORE_TRANSACTION,
     restoreNetwork,
 } from './support/networkFaults.js';
 import { expect, test } from './support/test.js';
@@ -33,7 +34,7 @@ const SCORE_FIELDS = { Rounds: '12', 'Extra reps': '7' };
 /** Leaves the host's score in the outbox until restoreNetwork is called. */
 async function queueHostScore(page, duel) {
     await openDuelAs(page, duel.host, duel);
-    await dropRequests(page, FIRESTORE_READ);
+    await dropRequests(page, FIRESTORE_TRANSACTION);
     await logScore(page, SCORE_FIELDS);
     await expect(findText(page, 'is pending')).toBeVisible();
 }
@@ -146,7 +147,7 @@ test('an edit starts from the posted score, not a superseded one', async ({ page
 
 test('a score queued in one browser tab appears in another', async ({ page, context }) => {
     const duel = await createTestDuel();
-    await dropRequests(context, FIRESTORE_READ);
+    await dropRequests(context, FIRESTORE_TRANSACTION);
     await openDuelAs(page, duel.host, duel);
     const secondTab = await context.newPage();
     await secondTab.goto('/');

@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { findRow } from '../../../domain/duels/board';
 import formatScore from '../../../domain/scores/formatScore';
+import confirmReplacement from '../../hooks/confirmReplacement';
 import { useCachedDuel } from '../../stores/duelCacheStore';
 import { enqueueScore, removeOutboxEntry, useUndeliveredEntry } from '../../stores/outboxStore';
 import Notice from '../common/Notice';
@@ -13,6 +14,12 @@ const EXPLANATION_BY_STATE = {
     rejected: 'wasn’t accepted. The duel may have just closed.',
 };
 const RESENDABLE_STATES = ['superseded', 'rejected'];
+
+async function resendScore(entry, postedScore) {
+    if (await confirmReplacement(entry.workout, entry.result, postedScore)) {
+        await enqueueScore(entry, postedScore);
+    }
+}
 
 /** Explains the athlete's score for `shareCode` while it is not on the leaderboard. */
 export default function OutboxNotice({ shareCode, namesWorkout = false }) {
@@ -27,8 +34,8 @@ export default function OutboxNotice({ shareCode, namesWorkout = false }) {
 
     const actions = [{ label: 'Dismiss', onPress: () => removeOutboxEntry(shareCode) }];
     if (cachedDuel && RESENDABLE_STATES.includes(state)) {
-        const resendScore = () => enqueueScore(entry, findRow(cachedDuel.board, profileId).score);
-        actions.unshift({ label: 'Post it now', onPress: resendScore });
+        const postedScore = findRow(cachedDuel.board, profileId)?.score;
+        actions.unshift({ label: 'Post it now', onPress: () => resendScore(entry, postedScore) });
     }
     return <Notice tone="warning" message={message} actions={actions} />;
 }

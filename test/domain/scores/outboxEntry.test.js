@@ -1,4 +1,5 @@
 import { createOutboxEntry, getDeliveryState } from '../../../domain/scores/outboxEntry.js';
+import { createAmrapResult } from '../../../domain/scores/scoreResult.js';
 
 const FIRST_ENTRY = createOutboxEntry({ submissionId: 'first' });
 
@@ -19,11 +20,24 @@ test.each([
     expect(getDeliveryState(FIRST_ENTRY, storedScore)).toBe(expectedState);
 });
 
-test('an edit replaces the score that its author saw', () => {
-    const knownScore = { submissionId: 'seen' };
-    expect(
-        getDeliveryState(createOutboxEntry({ submissionId: 'edit' }, knownScore), knownScore),
-    ).toBe('pending');
+describe('an edit of a known score', () => {
+    const knownScore = { submissionId: 'seen', ...createAmrapResult(5, 0) };
+    const createEdit = (rounds) =>
+        createOutboxEntry(
+            { submissionId: 'edit', result: createAmrapResult(rounds, 0) },
+            knownScore,
+        );
+
+    test('replaces that score', () => {
+        expect(getDeliveryState(createEdit(6), knownScore)).toBe('pending');
+    });
+
+    test.each([
+        [6, true],
+        [5, false],
+    ])('with %i rounds has changesResult %s', (rounds, changesResult) => {
+        expect(createEdit(rounds)).toMatchObject({ changesResult });
+    });
 });
 
 test.each([undefined, { submissionId: 'first' }])(

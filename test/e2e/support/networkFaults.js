@@ -1,5 +1,6 @@
 export const FIRESTORE_READ = /documents:batchGet/;
 export const FIRESTORE_COMMIT = /documents:commit/;
+export const FIRESTORE_TRANSACTION = /documents:(batchGet|commit)/;
 export const FIRESTORE_ANY = /google\.firestore|documents:/;
 
 /** Drops requests to `urlPattern` before they reach the server. */
