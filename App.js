@@ -1,6 +1,7 @@
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { ServicesContext } from './frontend/hooks/useServices';
 import AppNavigator from './frontend/navigation/AppNavigator';
 import KeyboardProvider from './frontend/platform/KeyboardProvider';
 import useAppFonts from './frontend/platform/useAppFonts';
+import { watchAppState } from './frontend/stores/appStateStore';
 import { watchNetwork } from './frontend/stores/networkStore';
 import { syncStoresWithStorage } from './frontend/stores/persistence/persistedStores';
 import { useProfile, useSessionStatus, watchSession } from './frontend/stores/sessionStore';
@@ -24,7 +26,7 @@ const LEFT_TO_RIGHT = Platform.select({ android: { direction: 'ltr' } });
 
 SplashScreen.preventAutoHideAsync();
 
-function AppContent({ hasRecovered, children }) {
+function AppContent({ children }) {
     const areFontsReady = useAppFonts();
     const sessionStatus = useSessionStatus();
     const profile = useProfile();
@@ -32,7 +34,7 @@ function AppContent({ hasRecovered, children }) {
     return (
         <>
             <StatusBar style="dark" />
-            <AppNavigator ignoresLaunchLink={hasRecovered} onReady={SplashScreen.hide} />
+            <AppNavigator onReady={SplashScreen.hide} />
             {profile && <AccountSync key={profile.id} profile={profile} />}
             {children}
             <ToastHost />
@@ -47,10 +49,12 @@ function AppContent({ hasRecovered, children }) {
  */
 export default function App({ services, children }) {
     const isMotionReduced = useReducedMotionSetting();
-    const [hasRecovered, setHasRecovered] = useState(false);
     useEffect(() => watchSession(), []);
     useEffect(() => watchNetwork(), []);
+    useEffect(() => watchAppState(), []);
     useEffect(() => syncStoresWithStorage(), []);
+    // Android can close the app and keep its process, which still holds the last link.
+    useEffect(() => clearInitialURL, []);
     useIdlePreload();
 
     return (
@@ -61,9 +65,9 @@ export default function App({ services, children }) {
                         <ErrorBoundary
                             FallbackComponent={CrashScreen}
                             onError={SplashScreen.hide}
-                            onReset={() => setHasRecovered(true)}
+                            onReset={clearInitialURL}
                         >
-                            <AppContent hasRecovered={hasRecovered}>{children}</AppContent>
+                            <AppContent>{children}</AppContent>
                         </ErrorBoundary>
                     </KeyboardProvider>
                 </SafeAreaProvider>

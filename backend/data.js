@@ -47,6 +47,7 @@ export const watchBadgeAwards = defineWatcher('watchBadgeAwards');
 export const watchRecentResults = defineWatcher('watchRecentResults');
 export const fetchOlderResults = defineAction('fetchOlderResults');
 export const updatePreferences = defineAction('updatePreferences');
+export const clearPushToken = defineAction('clearPushToken');
 
 export const watchActiveShareCodes = defineWatcher('watchActiveShareCodes');
 export const watchDuel = defineWatcher('watchDuel');
@@ -71,11 +72,11 @@ export const leaveLobby = defineAction('leaveLobby');
 export const sampleServerTime = defineAction('sampleServerTime');
 
 /** Retries at once instead of after the SDK's backoff. The watchers report the outcome. */
-export function reconnect() {
+export function restartNetwork() {
     defineAction('restartNetwork')().catch(() => {});
 }
 
-/** Stops the SDK's reconnection attempts, which cost battery and memory, until reconnect is called. */
-export function disconnect() {
+/** Stops the SDK's reconnection attempts, which cost battery and memory, until restartNetwork. */
+export function suspendNetwork() {
     defineAction('suspendNetwork')().catch(() => {});
 }

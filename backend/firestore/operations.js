@@ -14,6 +14,7 @@ export { default as watchHeartbeats } from '../live/watchHeartbeats';
 export { default as watchPresence } from '../live/watchPresence';
 export { default as writeHeartbeat } from '../live/writeHeartbeat';
 export { default as writePresence } from '../live/writePresence';
+export { default as clearPushToken } from '../profiles/clearPushToken';
 export { default as fetchOlderResults } from '../profiles/fetchOlderResults';
 export { default as updatePreferences } from '../profiles/updatePreferences';
 export { default as watchBadgeAwards } from '../profiles/watchBadgeAwards';

@@ -1,7 +1,8 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { enableNetwork } from 'firebase/firestore';
 import { database } from './database';
+import suspendNetwork from './suspendNetwork';
 
 export default async function restartNetwork() {
-    await disableNetwork(database);
+    await suspendNetwork();
     await enableNetwork(database);
 }

@@ -16,7 +16,7 @@ function isFastFinish({ format, durationSec }, { finished, timeSec }) {
 
 /**
  * Returns `participant`'s `{ badges, lastEvaluatedAt }` after the submission `score`, with the same
- * outcome for any order of submissions. Any submission at night earns "night" for good, whereas
+ * outcome for any order of submissions. Any submission at night earns "night" permanently, whereas
  * "under-80" follows the latest one. `lastEvaluatedAt` is the latest evaluated `submittedAt`.
  */
 export default function evaluateScoreBadges({ workout, participant, score, utcOffsetMin }) {

@@ -29,12 +29,9 @@ const TIMER_OPTIONS = {
     autoHideHomeIndicator: true,
 };
 
-export default function AppNavigator({ ignoresLaunchLink, onReady }) {
+export default function AppNavigator({ onReady }) {
     const { linkOrigin } = useServices();
-    const linking = useMemo(
-        () => createLinkingOptions(linkOrigin, ignoresLaunchLink),
-        [linkOrigin, ignoresLaunchLink],
-    );
+    const linking = useMemo(() => createLinkingOptions(linkOrigin), [linkOrigin]);
     const isSignedIn = useSessionStatus() === 'ready';
     const isMotionReduced = useContext(ReducedMotionContext);
     const [isMounted, setIsMounted] = useState(false);

@@ -2,6 +2,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { DUEL_PATHS, STACK_PATHS, TAB_PATHS } from '../../domain/appPaths';
 import parseShareCode from '../../domain/input/parseShareCode';
+import navigationRef from './navigationRef';
 
 // The screen that Back leads to when a URL opens one of these directly.
 const PARENT_SCREENS = {
@@ -36,12 +37,20 @@ function getStateWithParent(path, options) {
     return { index: 2, routes: [rootRoute, { name: parentName, params: route.params }, route] };
 }
 
-/** A phone reports its launch link for the life of the process, so crash recovery must ignore it. */
-export default function createLinkingOptions(linkOrigin, ignoresLaunchLink) {
+// Athletes return from the chat by tapping the invitation again, which must not cover the start.
+function shouldOpenLink(url) {
+    const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : null;
+    const isInSession = ['LiveLobby', 'Timer'].includes(route?.name);
+    return !isInSession || route.params.shareCode !== parseShareCode(url);
+}
+
+export default function createLinkingOptions(linkOrigin) {
     return {
         prefixes: [Linking.createURL('/'), linkOrigin],
         config,
         getStateFromPath: getStateWithParent,
-        getInitialURL: ignoresLaunchLink ? () => null : Linking.getInitialURL,
+        filter: shouldOpenLink,
+        // Unlike getInitialURL, this reports a link that restarts an app that Android has killed.
+        getInitialURL: Linking.getLinkingURL,
     };
 }

@@ -30,7 +30,7 @@ function Lobby({ board, ownRow, isOffline }) {
     const [isReady, setIsReady] = useState(isHost);
     const session = useLiveSession(board);
     const members = useLobbyPresence({ board, session, profileId, isReady });
-    const isWaiting = session.isLive && !session.hasStarted;
+    const { isWaiting } = session;
     useHostLeaveGuard(duel.shareCode, isHost && isWaiting);
 
     useKeepScreenAwake();
@@ -40,7 +40,7 @@ function Lobby({ board, ownRow, isOffline }) {
     if (session.isLive && wasWaiting !== isWaiting) setWasWaiting(isWaiting);
 
     const attempt = useAttempt(duel.shareCode);
-    useLiveStart({ duel, session, profileId, attempt, wasWaiting });
+    useLiveStart({ duel, session, profileId, attempt });
     if (!session.isLive) {
         return <LobbyClosed duel={duel} session={session} wasWaiting={wasWaiting} />;
     }

@@ -1,24 +1,37 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { create } from 'zustand';
-import { disconnect, reconnect } from '../../backend/data';
+import { restartNetwork, suspendNetwork } from '../../backend/data';
 
 const useNetworkStore = create(() => ({ isOnline: true, type: null }));
 
 export const useIsOnline = () => useNetworkStore((state) => state.isOnline);
 
-function applyNetworkState({ isConnected, type }) {
-    const isOnline = isConnected !== false;
+const toStoreState = ({ isConnected, type }) => ({ isOnline: isConnected !== false, type });
+
+function applyNetworkState(networkState) {
+    const { isOnline, type } = toStoreState(networkState);
     const previous = useNetworkStore.getState();
     const hasNewConnection =
         !previous.isOnline || (previous.type !== null && previous.type !== type);
     // On a phone, Firestore has no connectivity monitor and would wait out a backoff of up to 60 s.
-    if (isOnline && hasNewConnection) reconnect();
-    if (!isOnline && previous.isOnline) disconnect();
+    if (isOnline && hasNewConnection) restartNetwork();
+    if (!isOnline && previous.isOnline) suspendNetwork();
     useNetworkStore.setState({ isOnline, type });
 }
 
+/** Reads the state again. Android sends no event when it unblocks a background app's network. */
+export async function refreshNetworkState() {
+    applyNetworkState(await getNetworkStateAsync());
+}
+
+/** Like refreshNetworkState, but restarts Firestore's connection whatever the state is. */
+export async function retryConnection() {
+    restartNetwork();
+    useNetworkStore.setState(toStoreState(await getNetworkStateAsync()));
+}
+
 export function watchNetwork() {
-    getNetworkStateAsync().then(applyNetworkState);
+    refreshNetworkState();
     const subscription = addNetworkStateListener(applyNetworkState);
     return () => subscription.remove();
 }

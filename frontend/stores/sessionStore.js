@@ -18,6 +18,7 @@ export const useSessionStore = create(() => ({
     status: 'restoring',
     profileId: undefined,
     isOffline: false,
+    pushToken: null,
 }));
 
 export const useSessionStatus = () => useSessionStore((state) => state.status);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { watchBadgeAwards } from '../../backend/data';
 import BADGE_DEFINITIONS from '../../domain/badges/badgeDefinitions';
+import getAwardId from '../../domain/badges/getAwardId';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/units';
 import BadgeDisc from '../components/common/BadgeDisc';
 import useSubscription from '../hooks/useSubscription';
@@ -12,8 +13,6 @@ import { showToast } from '../stores/toastStore';
 const WATCH_WINDOW_MS = 30 * DAY_MS;
 // On a device's first sync, older awards were presumably seen elsewhere.
 const FIRST_SYNC_WINDOW_MS = 10 * MINUTE_MS;
-
-const getAwardId = ({ badgeCode, duelId }) => `${badgeCode}_${duelId}`;
 
 function announceNewAwards(awards) {
     const { announcedAwardIds } = useSeenStore.getState();

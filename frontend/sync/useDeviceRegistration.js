@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
 import useServices from '../hooks/useServices';
 import savePreferences, { sendUnsentPreferences } from '../stores/savePreferences';
+import { useSessionStore } from '../stores/sessionStore';
 
 /**
  * Stores this device's UTC offset and notification token on `profile`. Neither write reacts to the
@@ -14,16 +16,24 @@ export default function useDeviceRegistration(profile) {
     });
 
     useEffect(() => {
-        sendUnsentPreferences();
         // dayjs returns -0 for UTC, which Firestore would store as a double.
-        saveIfChanged('utcOffsetMin', dayjs().utcOffset() || 0);
+        const saveUtcOffset = () => saveIfChanged('utcOffsetMin', dayjs().utcOffset() || 0);
+        sendUnsentPreferences();
+        saveUtcOffset();
+        // The process can outlive a flight or a daylight saving change.
+        const subscription = AppState.addEventListener('change', saveUtcOffset);
+        return () => subscription.remove();
     }, []);
 
     useEffect(() => {
         if (!notifier || !profile.notifyEnabled) return undefined;
         let isActive = true;
         notifier.register().then(
-            (pushToken) => isActive && saveIfChanged('pushToken', pushToken),
+            (pushToken) => {
+                if (!isActive) return;
+                useSessionStore.setState({ pushToken });
+                saveIfChanged('pushToken', pushToken);
+            },
             (error) => console.warn('Notifier.register() failed.', error),
         );
         return () => {

@@ -5,7 +5,7 @@ import requestPasswordReset from '../../backend/auth/requestPasswordReset';
 import signIn from '../../backend/auth/signIn';
 import signUp from '../../backend/auth/signUp';
 import { generateWorkout } from '../../backend/callables';
-import { updatePreferences } from '../../backend/data';
+import { clearPushToken, updatePreferences } from '../../backend/data';
 import { createAmrapResult } from '../../domain/scores/scoreResult';
 import { buildAmrapWorkout, buildParticipant, buildProfile, buildScore } from '../support/fixtures';
 import {
@@ -330,6 +330,13 @@ describe('notifications', () => {
         await launchApp({ notifier: { register: async () => 'device-token' } });
 
         expect(getSavedPreferences().pushToken).toBe('device-token');
+    });
+
+    test('signing out clears the token', async () => {
+        await openTab('Profile', { notifier: { register: async () => 'device-token' } });
+        await pressButton('Sign out');
+
+        expect(clearPushToken).toHaveBeenCalledWith(PROFILE.id, 'device-token');
     });
 
     test('a denied permission clears the token and points to the device settings', async () => {

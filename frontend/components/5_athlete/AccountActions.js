@@ -1,9 +1,9 @@
 import { ActivityIndicator } from 'react-native';
-import signOut from '../../../backend/auth/signOut';
 import { deleteAccount } from '../../../backend/callables';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { getPendingEntries } from '../../stores/outboxStore';
+import signOutDevice from '../../stores/signOutDevice';
 import { colors } from '../../theme/tokens';
 import Notice from '../common/Notice';
 import SettingRow from '../common/SettingRow';
@@ -25,7 +25,9 @@ const DELETION_WARNING = {
 
 async function confirmAndSignOut() {
     const hasPendingScore = getPendingEntries().length > 0;
-    if (!hasPendingScore || (await requestConfirmation(PENDING_SCORE_WARNING))) await signOut();
+    if (!hasPendingScore || (await requestConfirmation(PENDING_SCORE_WARNING))) {
+        await signOutDevice();
+    }
 }
 
 export default function AccountActions() {

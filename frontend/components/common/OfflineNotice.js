@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { reconnect } from '../../../backend/data';
+import { retryConnection } from '../../stores/networkStore';
 import Notice from './Notice';
 
 export default function OfflineNotice({ message }) {
@@ -8,7 +8,7 @@ export default function OfflineNotice({ message }) {
             tone="warning"
             icon={WifiOff}
             message={message}
-            actions={[{ label: 'Try again', onPress: reconnect }]}
+            actions={[{ label: 'Try again', onPress: retryConnection }]}
         />
     );
 }

@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { reconnect } from '../../../backend/data';
+import { retryConnection } from '../../stores/networkStore';
 import StateMessage from './StateMessage';
 
 export default function OfflineState({ message }) {
@@ -8,7 +8,7 @@ export default function OfflineState({ message }) {
             icon={WifiOff}
             title="No connection"
             message={message}
-            action={{ label: 'Try again', onPress: reconnect }}
+            action={{ label: 'Try again', onPress: retryConnection }}
         />
     );
 }

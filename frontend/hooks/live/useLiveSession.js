@@ -1,5 +1,6 @@
 import { getEffectiveStatus } from '../../../domain/duels/duelStatus';
 import { hasHostTimedOut } from '../../../domain/live/hostTimeout';
+import { useIsDataStale } from '../../stores/appStateStore';
 import useNow from '../useNow';
 import useServerOffset from './useServerOffset';
 import useSessionMembers from './useSessionMembers';
@@ -11,10 +12,14 @@ export default function useLiveSession(board) {
     const sessionId = duel.status === 'live' ? duel.liveSessionId : null;
     const serverOffsetMs = useServerOffset(sessionId !== null);
     const membership = useSessionMembers(board, sessionId);
+    const isDataStale = useIsDataStale();
 
-    // A wrong device clock or this device's own lost connection would report a false timeout.
+    // A wrong device clock, or an old copy of the heartbeat, would report a false timeout.
     const canEvaluateHost =
-        serverOffsetMs !== null && membership.hostHeartbeat !== undefined && !membership.isOffline;
+        serverOffsetMs !== null &&
+        membership.hostHeartbeat !== undefined &&
+        !membership.isOffline &&
+        !isDataStale;
     const isHostTimedOut = canEvaluateHost && hasHostTimedOut(duel, membership.hostHeartbeat, now);
     const effectiveStatus = getEffectiveStatus(duel, now);
     const status = effectiveStatus === 'live' && isHostTimedOut ? 'open' : effectiveStatus;
@@ -26,6 +31,7 @@ export default function useLiveSession(board) {
         isLive,
         isHostTimedOut,
         serverOffsetMs,
+        isWaiting: isLive && duel.liveStartAt === null,
         hasStarted: isLive && duel.liveStartAt !== null,
     };
 }

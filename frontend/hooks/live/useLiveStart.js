@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { createLiveAttempt } from '../../../domain/clock/attemptTransitions';
 import { switchToDuelScreen } from '../../navigation/duelNavigation';
 import { saveAttempt } from '../../stores/attemptStore';
@@ -10,11 +10,13 @@ export const REPLACED_ATTEMPT_WARNING =
 
 /**
  * Moves the athlete from the lobby to the clock once the session has a start time. One who
- * `wasWaiting` in the lobby has already seen REPLACED_ATTEMPT_WARNING, and is not asked again.
+ * waited in the lobby has already seen REPLACED_ATTEMPT_WARNING, and is not asked again.
  */
-export default function useLiveStart({ duel, session, profileId, attempt, wasWaiting }) {
+export default function useLiveStart({ duel, session, profileId, attempt }) {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
+    const [hasWaited, setHasWaited] = useState(false);
+    if (session.isWaiting && !hasWaited) setHasWaited(true);
     const isDone = session.presence?.some(
         (member) => member.profileId === profileId && member.done,
     );
@@ -23,7 +25,7 @@ export default function useLiveStart({ duel, session, profileId, attempt, wasWai
 
     const enterRace = useEffectEvent(async () => {
         const isAlreadyRacing = attempt?.sessionId === duel.liveSessionId;
-        if (attempt && !isAlreadyRacing && !wasWaiting) {
+        if (attempt && !isAlreadyRacing && !hasWaited) {
             const isConfirmed = await requestConfirmation({
                 title: 'The race has started',
                 message: REPLACED_ATTEMPT_WARNING,

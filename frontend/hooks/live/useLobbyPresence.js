@@ -6,6 +6,7 @@ import {
     isHeartbeatStale,
     listMembers,
 } from '../../../domain/live/lobby';
+import { useIsDataStale } from '../../stores/appStateStore';
 import useSubscription from '../useSubscription';
 
 // The rules refuse these writes once the session is over, which the duel's listener reports.
@@ -17,9 +18,9 @@ const ignoreError = () => {};
  */
 export default function useLobbyPresence({ board, session, profileId, isReady }) {
     const { shareCode, liveSessionId: sessionId, hostId } = board.duel;
-    const { now, hostHeartbeat, presence } = session;
+    const { now, hostHeartbeat, presence, isWaiting } = session;
     const isHost = profileId === hostId;
-    const isWaiting = session.isLive && !session.hasStarted;
+    const isDataStale = useIsDataStale();
     const isMonitoring =
         isWaiting &&
         (isHost ||
@@ -30,7 +31,7 @@ export default function useLobbyPresence({ board, session, profileId, isReady })
         isMonitoring ? { shareCode, sessionId } : null,
     );
     const disconnectedIds =
-        heartbeats && !isOffline
+        heartbeats && !isOffline && !isDataStale
             ? findDisconnectedIds(heartbeats, now).filter((id) => id !== profileId)
             : null;
     const reportedIdsJson = JSON.stringify((isHost && disconnectedIds) || []);

@@ -6,9 +6,9 @@ import {
     renderAsync,
     screen,
 } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { format } from 'node:util';
 import { Profiler } from 'react';
-import { Linking } from 'react-native';
 import App from '../../../App';
 import { preloadScreens } from '../../../frontend/navigation/lazyScreens';
 import { resetBackend, SHARE_CODE } from './fakeBackend';
@@ -40,7 +40,7 @@ function logUnwrappedText() {
 
 /** Starts the app from its icon, or from the link `url`. */
 export async function launchApp({ url = null, notifier, children } = {}) {
-    Linking.getInitialURL.mockResolvedValue(url);
+    getLinkingURL.mockReturnValue(url);
     await renderAsync(
         <Profiler id="app" onRender={logUnwrappedText}>
             <App services={{ linkOrigin: LINK_ORIGIN, notifier }}>{children}</App>

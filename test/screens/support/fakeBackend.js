@@ -32,6 +32,7 @@ const server = createStore(() => ({
     scores: [],
     scoreDetails: [],
     presence: [],
+    heartbeats: [],
 }));
 
 export const updateServer = server.setState;
@@ -48,7 +49,7 @@ export function buildLobbyFields() {
     return { status: 'live', liveSessionId: 'session', liveOpenedAt: Date.now() };
 }
 
-function updateDuel(fields) {
+export function updateDuel(fields) {
     updateServer(({ duel }) => ({ duel: { ...duel, ...fields } }));
 }
 
@@ -91,8 +92,12 @@ function mockWatchers() {
     mockWatcher(data.watchScores, ({ scores }) => scores);
     mockWatcher(data.watchScoreDetails, ({ scoreDetails }) => scoreDetails);
     mockWatcher(data.watchPresence, ({ presence }) => presence);
-    mockWatcher(data.watchHeartbeat, () => null);
-    mockWatcher(data.watchHeartbeats, () => []);
+    mockWatcher(
+        data.watchHeartbeat,
+        ({ heartbeats }, { profileId }) =>
+            heartbeats.find((heartbeat) => heartbeat.profileId === profileId) ?? null,
+    );
+    mockWatcher(data.watchHeartbeats, ({ heartbeats }) => heartbeats);
     watchProfileId.mockImplementation((onChange) =>
         watchValue(({ signedInProfileId }) => signedInProfileId, onChange),
     );
@@ -115,6 +120,7 @@ function mockAccountRequests() {
         updateServer({ profile: buildProfile(fields) }),
     );
     mockRequest(callables.deleteAccount, () => updateServer({ profile: null }));
+    mockRequest(data.clearPushToken);
     mockRequest(data.updatePreferences, (profileId, preferences) =>
         updateServer(({ profile }) => ({ profile: { ...profile, ...preferences } })),
     );

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState, DeviceEventEmitter, Dimensions, Linking, Platform, Share } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,9 @@ export async function resetDevice() {
     setWindow(PORTRAIT);
     AppState.addEventListener.mockImplementation(addListener);
     Linking.addEventListener.mockImplementation(addListener);
+    clearInitialURL.mockImplementation(() => {
+        getLinkingURL.mockReturnValue(null);
+    });
     jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
     getNetworkStateAsync.mockResolvedValue({ type: 'WIFI', isConnected: true });
     addNetworkStateListener.mockImplementation((listener) => addListener('network', listener));

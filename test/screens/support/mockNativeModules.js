@@ -19,6 +19,11 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // These packages publish no mock that a test can observe.
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-keep-awake');
+jest.mock('expo-linking', () => ({
+    ...jest.requireActual('expo-linking'),
+    getLinkingURL: jest.fn(),
+    clearInitialURL: jest.fn(),
+}));
 jest.mock('expo-network');
 jest.mock('expo-splash-screen');
 

@@ -1,0 +1,3 @@
+export default function getAwardId({ badgeCode, duelId }) {
+    return `${badgeCode}_${duelId}`;
+}
