@@ -3,10 +3,11 @@ import { database, getProfileRef, readSnapshot } from '../database.js';
 import updateIsFull from '../duels/updateIsFull.js';
 import deleteDocuments from '../firestore/deleteDocuments.js';
 import forEachDocument from '../firestore/forEachDocument.js';
+import iteratePages from '../firestore/iteratePages.js';
 import retryOnConflict from '../firestore/retryOnConflict.js';
 import getNameRef from '../profiles/getNameRef.js';
 import deleteHostedDuel from './deleteHostedDuel.js';
-import removeParticipant from './removeParticipant.js';
+import removeFromDuels from './removeFromDuels.js';
 
 // Removing a participant can clear `isFull`, or leave every remaining participant scored.
 async function reevaluateDuel(shareCode, now) {
@@ -38,9 +39,10 @@ export default async function deleteProfileData(profileId, now) {
         .where('profileId', '==', profileId);
 
     await forEachDocument(hostedDuels, (snapshot) => deleteHostedDuel(readSnapshot(snapshot), now));
-    await forEachDocument(participants, ({ ref }) =>
-        removeParticipant(ref.parent.parent, profileId),
-    );
+    for await (const snapshots of iteratePages(participants)) {
+        const duelRefs = snapshots.map(({ ref }) => ref.parent.parent);
+        await removeFromDuels(duelRefs, profileId);
+    }
     await forEachDocument(profileRef.collection('leftDuels'), ({ id }) => reevaluateDuel(id, now));
     await deleteDocuments(database.collection('workouts').where('ownerId', '==', profileId));
     // With no participant row left, no close can add a result or badge to the profile.

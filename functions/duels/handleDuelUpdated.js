@@ -7,7 +7,8 @@ export default async function handleDuelUpdated({ shareCode, data, notifier, now
     const before = readSnapshot(data.before);
     const after = readSnapshot(data.after);
 
-    if (after.status === 'deleted' && before.status !== 'deleted') await purgeDuel(after);
+    // A tombstone has no `workoutId`, and nothing left to purge.
+    if (after.status === 'deleted' && after.workoutId) await purgeDuel(after);
 
     if (after.status === 'live' && after.liveSessionId !== before.liveSessionId) {
         // A late event must not announce a session that has ended.

@@ -1,16 +1,10 @@
 import pMap from 'p-map';
+import iteratePages from './iteratePages.js';
 
-export const PAGE_SIZE = 100;
 const DEFAULT_CONCURRENCY = 50;
 
-// A cursor, unlike a repeated first page, moves past a document that still matches afterwards.
 async function* iterateDocuments(query) {
-    let page = await query.limit(PAGE_SIZE).get();
-    yield* page.docs;
-    while (page.size === PAGE_SIZE) {
-        page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
-        yield* page.docs;
-    }
+    for await (const snapshots of iteratePages(query)) yield* snapshots;
 }
 
 /**

@@ -1,19 +1,17 @@
 import { LRUCache } from 'lru-cache';
 import { buildPreviewBoard, PREVIEW_READ_COUNT } from '../../domain/duels/board.js';
-import { database, getDuelRef, readSnapshot } from '../database.js';
+import { getDuelRef, readSnapshot } from '../database.js';
 import readDuel from '../duels/readDuel.js';
 import countDocuments from '../firestore/countDocuments.js';
+import readDocuments from '../firestore/readDocuments.js';
 
 const TOP_ROWS_TTL_MS = 5000;
 
 /** Returns the documents that match `query`, and those with the same ids in `joinedCollection`. */
 async function readJoined(query, joinedCollection) {
     const { docs } = await query.get();
-    const joinedDocs =
-        docs.length > 0
-            ? await database.getAll(...docs.map(({ id }) => joinedCollection.doc(id)))
-            : [];
-    return [docs.map(readSnapshot), joinedDocs.map(readSnapshot).filter(Boolean)];
+    const joinedDocuments = await readDocuments(docs.map(({ id }) => joinedCollection.doc(id)));
+    return [docs.map(readSnapshot), joinedDocuments.filter(Boolean)];
 }
 
 async function readTopDocuments({ id, status }) {

@@ -29,13 +29,13 @@ beforeEach(async () => {
     host = await createAccount('Mika');
 });
 
-const create = (overrides, now = NOW) =>
+const callCreateDuel = (overrides, now = NOW) =>
     createDuel({ uid: host.uid, data: buildDuelRequest(overrides), now });
 const exhaustQuota = () =>
     updateDocument(host.profilePath, { duelUsage: { day: '2027-03-10', count: 50 } });
 
 test('stores an open 7-day duel under a valid share code', async () => {
-    const { shareCode } = await create();
+    const { shareCode } = await callCreateDuel();
 
     expect(isShareCode(shareCode)).toBe(true);
     expect(await readDocument(`duels/${shareCode}`)).toEqual(
@@ -52,7 +52,7 @@ test('stores an open 7-day duel under a valid share code', async () => {
 });
 
 test('stores the workout for its owner', async () => {
-    const { shareCode } = await create();
+    const { shareCode } = await callCreateDuel();
     const { workoutId } = await readDocument(`duels/${shareCode}`);
 
     expect(await readDocument(`workouts/${workoutId}`)).toEqual({
@@ -64,14 +64,14 @@ test('stores the workout for its owner', async () => {
 });
 
 test('adds the host as a participant', async () => {
-    const { shareCode } = await create();
+    const { shareCode } = await callCreateDuel();
     expect(await readCollection(`duels/${shareCode}/participants`)).toEqual([
         buildParticipant({ profileId: host.profileId, name: 'Mika', joinedAt: NOW }),
     ]);
 });
 
 test('ignores server-owned fields in the request', async () => {
-    await create({
+    await callCreateDuel({
         hostId: 'forged',
         winnerId: 'forged',
         workout: { ...workout, ownerId: 'forged' },
@@ -85,7 +85,7 @@ test.each([
     [25, NOW + HOUR_MS],
     [720, NOW + 29 * DAY_MS],
 ])('a duel of %i h has the reminder time %p', async (deadlineHours, remindAt) => {
-    const { shareCode } = await create({ deadlineHours });
+    const { shareCode } = await callCreateDuel({ deadlineHours });
     expect(await readDocument(`duels/${shareCode}`)).toMatchObject({
         deadline: NOW + deadlineHours * HOUR_MS,
         remindAt,
@@ -110,14 +110,14 @@ test.each([
     ['Choose 1 to 99 rounds.', { workout: { ...workout, lines: [LINE], rounds: 100 } }],
     ['Choose 1 to 180 minutes.', { workout: { ...workout, durationSec: 181 * 60 } }],
 ])('refuses a request past a limit with %j', async (userMessage, overrides) => {
-    await expect(create(overrides)).rejects.toMatchObject({ details: { userMessage } });
+    await expect(callCreateDuel(overrides)).rejects.toMatchObject({ details: { userMessage } });
 });
 
 test('never reuses the code of a deleted duel', async () => {
     const tombstone = { shareCode: '00000000', status: 'deleted' };
     await seedDocuments([['duels/00000000', tombstone]]);
     createShareCode.mockReturnValueOnce('00000000');
-    const { shareCode } = await create();
+    const { shareCode } = await callCreateDuel();
 
     expect(createShareCode).toHaveReturnedWith('00000000');
     expect(shareCode).not.toBe('00000000');
@@ -129,7 +129,7 @@ describe('a repeated requestId', () => {
     const requestId = '__repeated-request__';
 
     test('creates one duel and uses the quota once, under parallel calls', async () => {
-        const { responses } = await callInParallel(10, () => create({ requestId }));
+        const { responses } = await callInParallel(10, () => callCreateDuel({ requestId }));
 
         expect(responses).toEqual(Array(10).fill(responses[0]));
         expect(await readCollection('duels')).toHaveLength(1);
@@ -137,21 +137,21 @@ describe('a repeated requestId', () => {
     });
 
     test('is answered even at the daily limit', async () => {
-        const response = await create({ requestId });
+        const response = await callCreateDuel({ requestId });
         await exhaustQuota();
-        expect(await create({ requestId })).toEqual(response);
+        expect(await callCreateDuel({ requestId })).toEqual(response);
     });
 
     test('from another athlete creates another duel', async () => {
-        const response = await create({ requestId });
+        const response = await callCreateDuel({ requestId });
         host = await createAccount('Rowan9');
-        expect(await create({ requestId })).not.toEqual(response);
+        expect(await callCreateDuel({ requestId })).not.toEqual(response);
     });
 });
 
 describe('the daily limit', () => {
     test('grants exactly 50 of 60 parallel calls', async () => {
-        const { errorCodes } = await callInParallel(60, () => create());
+        const { errorCodes } = await callInParallel(60, () => callCreateDuel());
 
         expect(errorCodes).toEqual(Array(10).fill('resource-exhausted'));
         expect(await readCollection('duels')).toHaveLength(50);
@@ -159,13 +159,13 @@ describe('the daily limit', () => {
 
     test('is named in the refusal', async () => {
         await exhaustQuota();
-        await expect(create()).rejects.toThrow(
+        await expect(callCreateDuel()).rejects.toThrow(
             'You’ve reached today’s limit of 50 new duels. It resets in 12 h.',
         );
     });
 
     test('resets at midnight UTC', async () => {
         await exhaustQuota();
-        await expect(create({}, NOW + 12 * HOUR_MS)).resolves.toHaveProperty('shareCode');
+        await expect(callCreateDuel({}, NOW + 12 * HOUR_MS)).resolves.toHaveProperty('shareCode');
     });
 });

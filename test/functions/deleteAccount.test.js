@@ -10,6 +10,7 @@ import closeDuel from '../../functions/closing/closeDuel.js';
 import generateWorkout from '../../functions/coach/generateWorkout.js';
 import { database } from '../../functions/database.js';
 import createDuel from '../../functions/duels/createDuel.js';
+import { PAGE_SIZE } from '../../functions/firestore/iteratePages.js';
 import createProfile from '../../functions/profiles/createProfile.js';
 import runSweep from '../../functions/sweep/runSweep.js';
 import { createAccount, createAuthUser } from './support/accounts.js';
@@ -31,7 +32,7 @@ const NAME = 'Leaver';
 let account;
 let duels;
 
-const call = (handler, data) => handler({ uid: account.uid, data, now: NOW });
+const callHandler = (handler, data) => handler({ uid: account.uid, data, now: NOW });
 
 async function seedScoredDuel(timeSecByProfileId, overrides) {
     const duel = await seedDuel(Object.keys(timeSecByProfileId), overrides);
@@ -65,8 +66,8 @@ async function seedAccount() {
         [`${duels.live.path}/heartbeats/ana`, { disconnectedIds: [profileId] }],
     ]);
     for (const { id } of [duels.hosted, duels.won, duels.skipped]) await closeDuel(id, NOW);
-    await call(createDuel, buildDuelRequest());
-    await call(generateWorkout, buildGenerationRequest());
+    await callHandler(createDuel, buildDuelRequest());
+    await callHandler(generateWorkout, buildGenerationRequest());
 }
 
 async function expectAccountDeleted() {
@@ -105,7 +106,7 @@ async function deleteWithWriteLimit(writeLimit) {
             return write.apply(this, parameters);
         });
     });
-    const [{ status }] = await Promise.allSettled([call(deleteAccount)]);
+    const [{ status }] = await Promise.allSettled([callHandler(deleteAccount)]);
     for (const spy of spies) spy.mockRestore();
     return { writeCount, status };
 }
@@ -114,14 +115,14 @@ beforeEach(seedAccount);
 
 describe('after a deletion', () => {
     test('no document or sign-in refers to the athlete', async () => {
-        expect(await call(deleteAccount)).toEqual({});
+        expect(await callHandler(deleteAccount)).toEqual({});
         await expectAccountDeleted();
     });
 
     test('other athletes keep their results and badges', async () => {
         const entries = Object.entries(await dumpDatabase());
         const keptEntries = entries.filter(([path]) => /^profiles\/(ana|ben)\//.test(path));
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
 
         expect(await dumpDatabase()).toMatchObject(Object.fromEntries(keptEntries));
         expect(await readDocument(`profiles/ana/results/${duels.hosted.id}`)).toMatchObject({
@@ -131,20 +132,30 @@ describe('after a deletion', () => {
     });
 
     test('a closed board keeps the rank as "Former athlete", and nobody is re-crowned', async () => {
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         await expectCrownKept();
         expect(await readDocument(duels.won.path)).toMatchObject({ winnerId: null });
     });
 
+    test('no duel refers to an athlete who was in more than one page of them', async () => {
+        await Promise.all(
+            Array.from({ length: PAGE_SIZE }, () =>
+                seedDuel(['ana', account.profileId], { status: 'closed' }),
+            ),
+        );
+        await callHandler(deleteAccount);
+        await expectAccountDeleted();
+    });
+
     test('an unranked row on a closed board is simply gone', async () => {
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         expect(await readCollection(`${duels.skipped.path}/participants`)).toMatchObject([
             { profileId: 'ben' },
         ]);
     });
 
     test('a hosted duel keeps only its code', async () => {
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         expect(await readDocument(duels.hosted.path)).toEqual({
             shareCode: duels.hosted.id,
             status: 'deleted',
@@ -156,26 +167,26 @@ describe('after a deletion', () => {
             { [account.profileId]: 500, ben: 400 },
             { deadline: NOW },
         );
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         expect(await readDocument(`profiles/ben/results/${duel.id}`)).toMatchObject({
             outcome: 'win',
         });
     });
 
     test('a duel that awaited only this athlete closes', async () => {
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         expect(await readDocument(duels.awaited.path)).toMatchObject({ winnerId: 'ben' });
     });
 
     test('a full duel has room again', async () => {
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         expect(await readDocument(duels.live.path)).toMatchObject({ isFull: false });
     });
 
     test('a repeated call leaves the name with its next owner', async () => {
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         const { profileId } = await createAccount(NAME);
-        await call(deleteAccount);
+        await callHandler(deleteAccount);
         expect(await readCollection('names')).toEqual([{ profileId }]);
     });
 });
@@ -187,24 +198,24 @@ describe.each([
     test.each([
         ['createProfile', createProfile, { displayName: 'Returner', utcOffsetMin: 0 }],
         ['createDuel', createDuel, buildDuelRequest()],
-        ['generateWorkout', generateWorkout, buildGenerationRequest({ usedCountHint: 1 })],
+        ['generateWorkout', generateWorkout, buildGenerationRequest()],
     ])('%s refuses the unexpired token', async (_name, handler, data) => {
         await deleteWithWriteLimit(writeLimit);
         const before = await dumpDatabase();
 
-        await expect(call(handler, data)).rejects.toThrow(/^This account /);
+        await expect(callHandler(handler, data)).rejects.toThrow(/^This account /);
         expect(await dumpDatabase()).toEqual(before);
     });
 });
 
 test.each([
-    ['a second call', () => call(deleteAccount)],
+    ['a second call', () => callHandler(deleteAccount)],
     ['the sweep', () => runSweep({ now: NOW })],
 ])(
     'a deletion that is cut off after any write is finished by %s',
     async (_, resume) => {
         const { writeCount } = await deleteWithWriteLimit(Infinity);
-        expect(writeCount).toBe(19);
+        expect(writeCount).toBe(14);
 
         for (let writeLimit = 1; writeLimit < writeCount; writeLimit += 1) {
             await seedAccount();
@@ -229,7 +240,7 @@ test('a deletion that is cut off before its first write changes nothing', async 
 
 test('a call and a sweep that overlap both succeed', async () => {
     await deleteWithWriteLimit(1);
-    await Promise.all([call(deleteAccount), runSweep({ now: NOW })]);
+    await Promise.all([callHandler(deleteAccount), runSweep({ now: NOW })]);
 
     await expectAccountDeleted();
     expect(logger.error).not.toHaveBeenCalled();

@@ -1,4 +1,5 @@
 import { clearDatabase, dumpDatabase } from './support/isolatedProject.js';
+import { FieldValue } from 'firebase-admin/firestore';
 import { MAX_PARTICIPANT_COUNT } from '../../domain/limits.js';
 import handleDuelUpdated from '../../functions/duels/handleDuelUpdated.js';
 import handleParticipantCreated from '../../functions/duels/handleParticipantCreated.js';
@@ -36,6 +37,12 @@ test.each([
     const paths = Object.keys(await dumpDatabase());
     expect(paths.filter((path) => path.includes(duel.id))).toEqual([duel.path]);
     expect(await readDocument(duel.path)).toEqual({ shareCode: duel.id, status: 'deleted' });
+});
+
+test('the trigger of a duel that went straight to its tombstone succeeds', async () => {
+const duel = await seedDuel(['ana'], { status: 'closed' });
+const event = await writeWithEvent(duel.path, { status: 'deleted', workoutId: FieldValue.delete() });
+await expect(handleDuelUpdated(event)).resolves.toBeUndefined();
 });
 
 test('late and replayed triggers write nothing to a purged duel', async () => {

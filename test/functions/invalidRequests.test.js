@@ -18,30 +18,31 @@ beforeEach(async () => {
 });
 
 const anyValue = fc.jsonValue({ maxDepth: 3 });
-const anyExcept = (type) => anyValue.filter((value) => value !== null && typeof value !== type);
+const buildArbitraryExcept = (type) =>
+    anyValue.filter((value) => value !== null && typeof value !== type);
 const unknownOption = fc.oneof(
-    anyExcept('string'),
+    buildArbitraryExcept('string'),
     fc.constantFrom('', '__proto__', 'toString', 'amrap'),
 );
 
-function invalidText(maxLength) {
+function buildInvalidText(maxLength) {
     return fc.oneof(
-        anyExcept('string'),
+        buildArbitraryExcept('string'),
         fc.constantFrom(undefined, null, '', '   ', '\u0000\u0007', '\u202E\u200B', '\uD800\uD800'),
         fc.integer({ min: maxLength + 1, max: 100000 }).map((length) => 'x'.repeat(length)),
     );
 }
 
-function invalidInteger(min, max) {
+function buildInvalidInteger(min, max) {
     return fc.oneof(
-        anyExcept('number'),
+        buildArbitraryExcept('number'),
         fc.constantFrom(min - 1, max + 1, min - 0.5, NaN, Infinity, Number.MAX_VALUE),
         fc.integer({ min: max + 1 }),
     );
 }
 
 // Generates requests that are arbitrary values, or `validRequest` with one field made invalid.
-function invalidRequest(validRequest, invalidValueByPath) {
+function buildInvalidRequest(validRequest, invalidValueByPath) {
     const corruptions = Object.entries(invalidValueByPath).map(([path, invalidValue]) =>
         invalidValue.map((value) => {
             const request = JSON.parse(JSON.stringify(validRequest));
@@ -58,43 +59,43 @@ test.each([
     [
         'createProfile',
         createProfile,
-        invalidRequest(PROFILE_REQUEST, {
-            displayName: invalidText(20),
-            utcOffsetMin: invalidInteger(-720, 840),
+        buildInvalidRequest(PROFILE_REQUEST, {
+            displayName: buildInvalidText(20),
+            utcOffsetMin: buildInvalidInteger(-720, 840),
         }),
     ],
     [
         'createDuel',
         createDuel,
-        invalidRequest(buildDuelRequest(), {
-            requestId: invalidText(64),
-            deadlineHours: invalidInteger(1, 720),
-            expectedAthletes: invalidInteger(2, 500),
+        buildInvalidRequest(buildDuelRequest(), {
+            requestId: buildInvalidText(64),
+            deadlineHours: buildInvalidInteger(1, 720),
+            expectedAthletes: buildInvalidInteger(2, 500),
             workout: anyValue,
-            'workout.title': invalidText(60),
+            'workout.title': buildInvalidText(60),
             'workout.format': unknownOption,
             'workout.emphasis': unknownOption,
             'workout.equipment.0': unknownOption,
-            'workout.durationSec': invalidInteger(60, 10800),
-            'workout.rounds': invalidInteger(1, 99),
+            'workout.durationSec': buildInvalidInteger(60, 10800),
+            'workout.rounds': buildInvalidInteger(1, 99),
             'workout.lines': anyValue,
             'workout.lines.0': anyValue,
-            'workout.lines.0.name': invalidText(40),
+            'workout.lines.0.name': buildInvalidText(40),
             'workout.lines.0.unit': unknownOption,
-            'workout.lines.0.quantity': invalidInteger(1, 1000),
-            'workout.lines.0.quantities.1': invalidInteger(0, 1000),
-            'workout.lines.0.loadKg': invalidInteger(0, 500),
+            'workout.lines.0.quantity': buildInvalidInteger(1, 1000),
+            'workout.lines.0.quantities.1': buildInvalidInteger(0, 1000),
+            'workout.lines.0.loadKg': buildInvalidInteger(0, 500),
         }),
     ],
     [
         'generateWorkout',
         generateWorkout,
-        invalidRequest(buildGenerationRequest(), {
-            equipment: anyExcept('object'),
+        buildInvalidRequest(buildGenerationRequest(), {
+            equipment: buildArbitraryExcept('object'),
             'equipment.0': unknownOption,
             emphasis: unknownOption,
             format: unknownOption,
-            durationSec: invalidInteger(300, 2400),
+            durationSec: buildInvalidInteger(300, 2400),
         }),
     ],
     [

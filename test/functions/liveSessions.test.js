@@ -27,7 +27,7 @@ const writeHostHeartbeat = (fields) =>
         ...fields,
     });
 const writeDone = (profileId) => writeSessionDocument('presence', profileId, { done: true });
-const finish = async (profileId) => handlePresenceWritten(await writeDone(profileId));
+const finishAttempt = async (profileId) => handlePresenceWritten(await writeDone(profileId));
 const expectDuel = async (expected) =>
     expect(await readDocument(duel.path)).toMatchObject(expected);
 
@@ -50,7 +50,7 @@ describe('before the start', () => {
     });
 
     test('a guest cannot end the session by reporting done', async () => {
-        await finish('guest');
+        await finishAttempt('guest');
         await expectDuel(LIVE);
     });
 });
@@ -63,32 +63,32 @@ describe('after the start', () => {
     });
 
     test('the session lasts until everyone in it is done', async () => {
-        await finish('host');
+        await finishAttempt('host');
         await expectDuel(LIVE);
-        await finish('guest');
+        await finishAttempt('guest');
         await expectDuel(OPEN);
     });
 
     test('an athlete whom the host lists as disconnected is not awaited', async () => {
         await writeHostHeartbeat({ disconnectedIds: ['guest'] });
-        await finish('host');
+        await finishAttempt('host');
         await expectDuel(OPEN);
     });
 
     test('a disconnection in an earlier session does not count', async () => {
         await writeHostHeartbeat({ sessionId: 'session-0', disconnectedIds: ['guest'] });
-        await finish('host');
+        await finishAttempt('host');
         await expectDuel(LIVE);
     });
 
     test('presence from an earlier session is not awaited', async () => {
         await writeSessionDocument('presence', 'guest', { sessionId: 'session-0' });
-        await finish('host');
+        await finishAttempt('host');
         await expectDuel(OPEN);
     });
 
     test('the session ends when the last unfinished athlete leaves', async () => {
-        await finish('host');
+        await finishAttempt('host');
         await handlePresenceWritten(await writeWithEvent(`${duel.path}/presence/guest`, null));
         await expectDuel(OPEN);
     });

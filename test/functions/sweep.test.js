@@ -2,7 +2,7 @@ import { clearDatabase, dumpDatabase } from './support/isolatedProject.js';
 import * as logger from 'firebase-functions/logger';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/units.js';
 import { database } from '../../functions/database.js';
-import { PAGE_SIZE } from '../../functions/firestore/forEachDocument.js';
+import { PAGE_SIZE } from '../../functions/firestore/iteratePages.js';
 import handleScoreWritten from '../../functions/scores/handleScoreWritten.js';
 import runSweep from '../../functions/sweep/runSweep.js';
 import { buildDuel } from '../support/fixtures.js';
