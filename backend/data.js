@@ -51,6 +51,7 @@ export const clearPushToken = defineAction('clearPushToken');
 
 export const watchActiveShareCodes = defineWatcher('watchActiveShareCodes');
 export const watchDuel = defineWatcher('watchDuel');
+export const watchDuels = defineWatcher('watchDuels');
 export const watchParticipants = defineWatcher('watchParticipants');
 export const watchTopRows = defineWatcher('watchTopRows');
 export const joinDuel = defineAction('joinDuel');

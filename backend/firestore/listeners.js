@@ -9,11 +9,12 @@ function watchSource(source, readData, { onUpdate, onError }) {
 
     function handleSnapshot(snapshot) {
         clearTimeout(offlineTimer);
+        const data = readData(snapshot);
         // The memory cache can be partial or empty, so only server snapshots supply data.
         if (snapshot.metadata.fromCache) {
             offlineTimer = setTimeout(() => onUpdate({ isOffline: true }), OFFLINE_DELAY_MS);
         } else {
-            onUpdate({ data: readData(snapshot), isOffline: false });
+            onUpdate({ data, isOffline: false });
         }
     }
 
@@ -41,5 +42,14 @@ export function watchDocument(documentRef, observer) {
 }
 
 export function watchQuery(source, observer, readDocument = readSnapshot) {
-    return watchSource(source, (snapshot) => snapshot.docs.map(readDocument), observer);
+    const documents = [];
+    // One new score on a large board must not convert every other document again.
+    function applyChanges(snapshot) {
+        for (const { doc, oldIndex, newIndex } of snapshot.docChanges()) {
+            if (oldIndex !== -1) documents.splice(oldIndex, 1);
+            if (newIndex !== -1) documents.splice(newIndex, 0, readDocument(doc));
+        }
+        return [...documents];
+    }
+    return watchSource(source, applyChanges, observer);
 }

@@ -2,6 +2,7 @@ export { default as deleteDuel } from '../duels/deleteDuel';
 export { default as joinDuel } from '../duels/joinDuel';
 export { default as watchActiveShareCodes } from '../duels/watchActiveShareCodes';
 export { default as watchDuel } from '../duels/watchDuel';
+export { default as watchDuels } from '../duels/watchDuels';
 export { default as watchParticipants } from '../duels/watchParticipants';
 export { default as watchTopRows } from '../duels/watchTopRows';
 export { default as closeLobby } from '../live/closeLobby';

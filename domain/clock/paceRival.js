@@ -1,5 +1,15 @@
 import formatDuration from '../time/formatDuration.js';
 
+const RIVAL_CANDIDATE_COUNT = 5;
+
+/** Returns the profile ids of the leading other athletes, whose splits are worth downloading. */
+export function listRivalCandidateIds(rows, ownProfileId) {
+    return rows
+        .filter(({ profileId, score }) => score && profileId !== ownProfileId)
+        .slice(0, RIVAL_CANDIDATE_COUNT)
+        .map(({ profileId }) => profileId);
+}
+
 /** Returns `{ name, splitsSec }` for the best-ranked other athlete who has splits, or null. */
 export function findPaceRival(rows, scoreDetails, ownProfileId) {
     const splitsByProfileId = new Map(

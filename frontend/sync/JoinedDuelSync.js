@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { watchScoreDetails } from '../../backend/data';
-import { findPaceRival } from '../../domain/clock/paceRival';
+import { findPaceRival, listRivalCandidateIds } from '../../domain/clock/paceRival';
 import { findRow, trimBoard } from '../../domain/duels/board';
 import { useLiveBoard } from '../hooks/useBoard';
 import useSubscription from '../hooks/useSubscription';
@@ -14,7 +14,12 @@ const SAVE_DELAY_MS = 50;
 /** Keeps the saved copy of one joined duel current. */
 export default function JoinedDuelSync({ shareCode, profileId }) {
     const { board, isUnavailable } = useLiveBoard(shareCode);
-    const { data: scoreDetails } = useSubscription(watchScoreDetails, { shareCode });
+    // Sorted, so that a change of order among the leaders keeps the listener.
+    const profileIds = board && [profileId, ...listRivalCandidateIds(board.rows, profileId)].sort();
+    const { data: scoreDetails } = useSubscription(
+        watchScoreDetails,
+        board && { shareCode, profileIds },
+    );
 
     useEffect(() => {
         if (!board || !scoreDetails) return undefined;

@@ -9,6 +9,7 @@ import { formatTimeLeft } from '../../../domain/duels/deadline';
 import { isDuelActive } from '../../../domain/duels/duelStatus';
 import formatOrdinal from '../../../domain/text/formatOrdinal';
 import { describeFormat } from '../../../domain/workouts/describeWorkout';
+import useBoard from '../../hooks/useBoard';
 import layout from '../../theme/layout';
 import { colors } from '../../theme/tokens';
 import AppText from '../common/AppText';
@@ -16,7 +17,11 @@ import Card from '../common/Card';
 import Disc from '../common/Disc';
 import IconLabel from '../common/IconLabel';
 
-function RankDisc({ rank }) {
+function RankDisc({ shareCode, profileId }) {
+    const { board } = useBoard(shareCode);
+    if (!board) return <Disc size={46} color="divider" role="img" aria-label="Loading your rank" />;
+
+    const rank = findRow(board, profileId)?.rank;
     if (!rank) {
         return (
             <Disc size={46} color="go" role="img" aria-label="No score yet">
@@ -33,10 +38,10 @@ function RankDisc({ rank }) {
     );
 }
 
-function ActiveDuelCard({ board, profileId, now }) {
+function ActiveDuelCard({ duel, profileId, now }) {
     const navigation = useNavigation();
-    const { workout, shareCode, deadline } = board.duel;
-    const timeLeft = isDuelActive(board.duel, now)
+    const { workout, shareCode, deadline } = duel;
+    const timeLeft = isDuelActive(duel, now)
         ? `${formatTimeLeft(deadline, now)} left`
         : 'Time’s up';
     return (
@@ -50,7 +55,7 @@ function ActiveDuelCard({ board, profileId, now }) {
                     <IconLabel icon={CalendarClock} label={timeLeft} />
                 </View>
             </View>
-            <RankDisc rank={findRow(board, profileId)?.rank} />
+            <RankDisc shareCode={shareCode} profileId={profileId} />
         </Card>
     );
 }

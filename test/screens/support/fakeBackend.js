@@ -88,6 +88,7 @@ function mockWatchers() {
     mockWatcher(data.watchDuel, ({ duel }, { shareCode }) =>
         shareCode === SHARE_CODE ? duel : null,
     );
+    mockWatcher(data.watchDuels, ({ duel }) => (duel ? [duel] : []));
     mockWatcher(data.watchParticipants, ({ participants }) => participants);
     mockWatcher(data.watchScores, ({ scores }) => scores);
     mockWatcher(data.watchScoreDetails, ({ scoreDetails }) => scoreDetails);
