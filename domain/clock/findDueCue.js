@@ -1,7 +1,8 @@
 import { SECOND_MS } from '../time/units.js';
+import { COUNTDOWN_SEC } from './attemptTransitions.js';
 
 function getCueAt(durationSec, elapsedSec) {
-    if ([-3, -2, -1].includes(elapsedSec)) return 'countdown';
+    if (elapsedSec >= -COUNTDOWN_SEC && elapsedSec < 0) return 'countdown';
     if (elapsedSec === 0) return 'start';
     if (elapsedSec === durationSec) return 'end';
     if (elapsedSec === durationSec - 60) return 'lastMinute';

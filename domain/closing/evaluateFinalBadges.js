@@ -1,7 +1,7 @@
 import evaluateScoreBadges, { isScoreEvaluated } from '../badges/evaluateScoreBadges.js';
 import evaluateWinBadges from '../badges/evaluateWinBadges.js';
 
-// A evaluated score is not evaluated again, because the athlete's UTC offset may have changed since.
+// A score is not evaluated twice, because the athlete's UTC offset may have changed since.
 const hasUnevaluatedScore = ({ participant, score }) =>
     score !== null && !isScoreEvaluated(participant, score);
 

@@ -120,15 +120,15 @@ test('a setting changed offline is sent after a restart', async ({ page }) => {
 });
 
 test('a deleted account is signed out, and its win stays as "Former athlete"', async ({ page }) => {
-    const leaver = await createTestAthlete('Jo');
+    const deletedAthlete = await createTestAthlete('Jo');
     const duel = await createTestDuel({
         entries: [
-            { athlete: leaver, result: createAmrapResult(7, 0) },
+            { athlete: deletedAthlete, result: createAmrapResult(7, 0) },
             { athlete: buildRival('Tess'), result: createAmrapResult(5, 0) },
         ],
     });
     await closeAtDeadline(duel);
-    await signIn(page, leaver);
+    await signIn(page, deletedAthlete);
     await openTab(page, 'Profile');
     await pressButton(page, 'Delete account');
     const deletion = page.waitForResponse(
@@ -139,7 +139,9 @@ test('a deleted account is signed out, and its win stays as "Former athlete"', a
     await expect(findButton(page, 'Create account')).toBeVisible();
     await deletion;
 
-    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(leaver.profileId);
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+        deletedAthlete.profileId,
+    );
     await page.goto(duel.path);
     await expect(findByTestId(page, 'ranking-row')).toHaveText([/^1.*Former athlete$/, /^2.*Tess/]);
 });

@@ -43,12 +43,12 @@ describe.each([
     ['set the duel to open', () => CLOSE_LOBBY, ['lobby', 'runOut', 'open']],
     ['delete the duel', () => DELETED, ['open', 'runOut']],
 ])('%s', (_, buildChange, allowedStates) => {
-    const update = (firestore) => buildUpdate(DUEL_PATH, buildChange())(firestore);
+    const updateDuel = (firestore) => buildUpdate(DUEL_PATH, buildChange())(firestore);
 
     test.each(
         Object.keys(STATES).map((state) => [state, allowedStates.includes(state) ? ['host'] : []]),
     )('in the state "%s" is allowed to exactly %j', async (state, expectedRoles) => {
-        expect(await getAllowedRoles(update, { [DUEL_PATH]: STATES[state] })).toEqual(
+        expect(await getAllowedRoles(updateDuel, { [DUEL_PATH]: STATES[state] })).toEqual(
             expectedRoles,
         );
     });

@@ -64,7 +64,7 @@ describe.each(SCORE_BOUND_CASES)('%s', (_, workout, result, invalidField) => {
 
 describe('a first score', () => {
     test('can be written with its details in a transaction that reads both first', async () => {
-        const submit = (firestore) =>
+        const submitScore = (firestore) =>
             runTransaction(firestore, async (transaction) => {
                 const [scoreRef, detailsRef] = [
                     doc(firestore, SCORE_PATH),
@@ -73,7 +73,7 @@ describe('a first score', () => {
                 await Promise.all([transaction.get(scoreRef), transaction.get(detailsRef)]);
                 transaction.set(scoreRef, buildOwnScore({ mode: 'live' })).set(detailsRef, DETAILS);
             });
-        expect(await isAllowed('owner', submit)).toBe(true);
+        expect(await isAllowed('owner', submitScore)).toBe(true);
     });
 
     test.each(DENIED_CASES)('is denied %s', async (_, fieldsByPath) => {

@@ -69,7 +69,7 @@ export default function countFaults(draft, { equipment, emphasis }) {
         fitsEquipment(draft, equipment),
         fitsEmphasis(draft, emphasis),
     ]);
-    // The simulation is the costly step, so a draft that is already faulty forfeits its rules.
+    // The simulation is costly, so a draft with a fault counts as failing the simulated rules.
     if (compositionFaultCount > 0) return compositionFaultCount + SIMULATED_RULE_COUNT;
 
     const { timeSec, totalReps } = simulateWorkout(draft);

@@ -19,7 +19,7 @@ export default function getSamplingWeight(exercise, equipmentCount) {
     const { frequency, lightKg, heavyKg } = exercise.movement;
     if (isLastResort(exercise) && equipmentCount > 1) return 0;
 
-    // A full gym can stay with the staples; a bare room needs the rarer movements for variety.
+    // A low `equipmentCount` leaves few candidates, so `frequency` weighs less to keep variety.
     const exponent = Math.min(0.5 + 0.2 * equipmentCount, 1.5);
     const loadCount = { light: lightKg.length, heavy: heavyKg.length }[exercise.role] ?? 1;
     return (frequency ** exponent * getEquipmentFactor(exercise)) / loadCount;

@@ -66,11 +66,11 @@ describe('every workout', () => {
     });
 
     test('changes pattern on each line, also from one round into the next', () => {
-        const alternates = ({ workout, lines }) =>
+        const alternatesPatterns = ({ workout, lines }) =>
             listPerformedLines({ lines }, workout.rounds ?? 2)
                 .map(({ movement }) => movement.patterns[0])
                 .every((pattern, index, patterns) => pattern !== patterns[index - 1]);
-        expect(findViolation(plans, alternates)).toBeUndefined();
+        expect(findViolation(plans, alternatesPatterns)).toBeUndefined();
     });
 
     test.each(VOLUME_CEILINGS)('keeps %s within %i %s', (namePattern, ceiling, unit) => {
@@ -171,8 +171,9 @@ test.each([
 describe('the emphasis', () => {
     const hasHeavyLift = ({ lines }) =>
         lines.some(({ movement, loadKg }) => movement.heavyKg.includes(loadKg));
-    const offers = ({ request }, pattern) => request.equipment.some((item) => pattern.test(item));
-    const offersFreeWeight = (plan) => offers(plan, /barbell|dumbbells|kettlebell/);
+    const hasEquipment = ({ request }, pattern) =>
+        request.equipment.some((item) => pattern.test(item));
+    const hasFreeWeight = (plan) => hasEquipment(plan, /barbell|dumbbells|kettlebell/);
 
     test('bodyweight has no external load', () => {
         expect(getShare(filterPlans('emphasis', 'bodyweight'), hasLoad)).toBe(0);
@@ -184,7 +185,7 @@ describe('the emphasis', () => {
 
     test('cardio with a machine has a cyclic movement', () => {
         const withMachine = filterPlans('emphasis', 'cardio').filter((plan) =>
-            offers(plan, /rower|bike|ski erg/),
+            hasEquipment(plan, /rower|bike|ski erg/),
         );
         const hasCardio = ({ lines }) =>
             lines.some(({ movement }) => movement.patterns[0] === 'cardio');
@@ -192,13 +193,13 @@ describe('the emphasis', () => {
     });
 
     test('heavy with a free weight has a heavy lift', () => {
-        expect(
-            getShare(filterPlans('emphasis', 'heavy').filter(offersFreeWeight), hasHeavyLift),
-        ).toBe(1);
+        expect(getShare(filterPlans('emphasis', 'heavy').filter(hasFreeWeight), hasHeavyLift)).toBe(
+            1,
+        );
     });
 
     test('heavy with nothing to lift has two or more bodyweight strength movements', () => {
-        const unloaded = filterPlans('emphasis', 'heavy').filter((plan) => !offersFreeWeight(plan));
+        const unloaded = filterPlans('emphasis', 'heavy').filter((plan) => !hasFreeWeight(plan));
         const isStrengthWork = ({ lines }) =>
             lines.filter(({ movement }) => movement.roles.includes('strength')).length >= 2;
         expect(getShare(unloaded, isStrengthWork)).toBe(1);

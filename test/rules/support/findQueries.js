@@ -17,25 +17,25 @@ function combineVariants(variantLists) {
 
 /** Returns the calls that build the value of `node`, as one list per conditional branch. */
 function expandCalls(node, sourceCode) {
-    const expand = (child) => expandCalls(child, sourceCode);
+    const expandChild = (child) => expandCalls(child, sourceCode);
     switch (node?.type) {
         case 'Identifier': {
             const { references } = sourceCode.getScope(node);
             const { resolved } = references.find(({ identifier }) => identifier === node);
-            return expand(resolved?.defs[0]?.node.init);
+            return expandChild(resolved?.defs[0]?.node.init);
         }
         case 'SpreadElement':
-            return expand(node.argument);
+            return expandChild(node.argument);
         case 'ArrayExpression':
-            return combineVariants(node.elements.map(expand));
+            return combineVariants(node.elements.map(expandChild));
         case 'ConditionalExpression':
-            return [...expand(node.consequent), ...expand(node.alternate)];
+            return [...expandChild(node.consequent), ...expandChild(node.alternate)];
         case 'LogicalExpression':
-            return [[], ...expand(node.right)];
+            return [[], ...expandChild(node.right)];
         case 'CallExpression':
             return getCalleeName(node) === 'query'
-                ? combineVariants(node.arguments.map(expand))
-                : combineVariants([expand(node.callee.object), [[node]]]);
+                ? combineVariants(node.arguments.map(expandChild))
+                : combineVariants([expandChild(node.callee.object), [[node]]]);
         default:
             return [[]];
     }

@@ -23,9 +23,9 @@ let environment;
 
 // The Admin SDK cannot store the client SDK's serverTimestamp().
 function resolveServerTimes(fields) {
-    const resolve = (value) => (value instanceof FieldValue ? new Date() : value);
+    const resolveFieldValue = (value) => (value instanceof FieldValue ? new Date() : value);
     return Object.fromEntries(
-        Object.entries(fields).map(([name, value]) => [name, resolve(value)]),
+        Object.entries(fields).map(([name, value]) => [name, resolveFieldValue(value)]),
     );
 }
 
