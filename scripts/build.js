@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { cp, writeFile } from 'node:fs/promises';
+import { cp, rm, writeFile } from 'node:fs/promises';
 import bundleFunctions from './bundleFunctions.js';
 import createAppConfig from './createAppConfig.cjs';
 import exportWebBuild from './exportWebBuild.js';
@@ -37,11 +37,17 @@ if (missingNames.length > 0) {
     );
 }
 
-await runExpo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', 'dist']);
-await exportWebBuild({
-    projectDirectory: ROOT_DIRECTORY,
-    buildDirectory: resolveFromRoot('dist/web'),
-});
+await rm(resolveFromRoot('dist'), { recursive: true, force: true });
+// One process per platform, because much of an export is single-threaded.
+await Promise.all([
+    ...['ios', 'android'].map((platform) =>
+        runExpo(['export', '--platform', platform, '--output-dir', `dist/${platform}`]),
+    ),
+    exportWebBuild({
+        projectDirectory: ROOT_DIRECTORY,
+        buildDirectory: resolveFromRoot('dist/web'),
+    }),
+]);
 
 await bundleFunctions(resolveFromRoot('functions/index.js'), resolveFromRoot('functions/lib'));
 await cp(resolveFromRoot('dist/web'), resolveFromRoot('functions/lib/web'), { recursive: true });

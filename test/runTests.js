@@ -11,14 +11,22 @@ const SUITES = {
     lint: { command: ['npm', 'run', 'lint'] },
     domain: { command: buildJestCommand('domain') },
     screens: { command: buildJestCommand('ios', 'android') },
-    rules: { command: buildJestCommand('rules', '--runInBand'), needsServers: true },
-    functions: { command: buildJestCommand('functions', '--runInBand'), needsServers: true },
-    e2e: { command: ['playwright', 'test', '--project=e2e'], needsServers: true },
-    gallery: { command: ['playwright', 'test', '--project=gallery'], needsServers: true },
+    rules: { command: buildJestCommand('rules', '--runInBand'), needsEmulators: true },
+    functions: { command: buildJestCommand('functions', '--runInBand'), needsEmulators: true },
+    e2e: {
+        command: ['playwright', 'test', '--project=e2e'],
+        needsEmulators: true,
+        needsWebBuild: true,
+    },
+    gallery: {
+        command: ['playwright', 'test', '--project=gallery'],
+        needsEmulators: true,
+        needsWebBuild: true,
+    },
     // Checks the output of `npm run build`, so it runs only when named.
     release: {
         command: ['playwright', 'test', '--project=release'],
-        needsServers: true,
+        needsEmulators: true,
         isOptIn: true,
     },
 };
@@ -36,19 +44,25 @@ function selectSuiteNames() {
         : Object.keys(SUITES).filter((name) => !SUITES[name].isOptIn);
 }
 
-async function startServers() {
-    const hosts = getHosts();
-    await checkPrerequisites(hosts.host);
-    await Promise.all([startBackend(hosts), startPreviewServer(hosts)]);
+async function runSuites(suiteNames, hosts, webBuildPromise) {
+    let backendPromise;
+    for (const name of suiteNames) {
+        const { command, needsEmulators, needsWebBuild } = SUITES[name];
+        console.log(`\n== ${name}`);
+        if (needsEmulators) await (backendPromise ??= startBackend(hosts));
+        if (needsWebBuild) await webBuildPromise;
+        await execa(command[0], command.slice(1), { preferLocal: true, stdio: 'inherit' });
+    }
 }
 
 runWithCleanup(async () => {
-    let serversPromise;
-    for (const name of selectSuiteNames()) {
-        const { command, needsServers } = SUITES[name];
-        console.log(`\n== ${name}`);
-        if (needsServers) await (serversPromise ??= startServers());
-        await execa(command[0], command.slice(1), { preferLocal: true, stdio: 'inherit' });
-    }
+    const suiteNames = selectSuiteNames();
+    const isNeeded = (requirement) => suiteNames.some((name) => SUITES[name][requirement]);
+    const hosts = getHosts();
+    if (isNeeded('needsEmulators')) await checkPrerequisites(hosts.host);
+
+    // The export takes minutes with a cold cache, so it runs beside the suites before it.
+    const webBuildPromise = isNeeded('needsWebBuild') && startPreviewServer(hosts);
+    await Promise.all([webBuildPromise, runSuites(suiteNames, hosts, webBuildPromise)]);
     await shutDown(0);
 });
