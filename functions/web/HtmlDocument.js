@@ -3,7 +3,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { colors } from '../../frontend/theme/tokens.js';
 import { PAGE_ID } from '../../frontend/components/2_duel/prerenderIds.js';
 import { FAVICON_PATH, SERVICE_WORKER_PATH } from '../../domain/appPaths.js';
-import { BOOT_SCRIPT } from './bootScript.js';
+import { BOOT_SCRIPT, FIRST_FRAME_CLASS, FIRST_FRAME_CSS } from './bootScript.js';
 import getUsedCss from './getUsedCss.js';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -27,7 +27,7 @@ export default function HtmlDocument({
         <SafeAreaInsetsContext value={NO_INSETS}>{content}</SafeAreaInsetsContext>,
     );
     // A cascade layer ranks these rules below the app's own copy, whatever the order of the two.
-    const css = `${BASE_CSS}${manifest.fontCss}@layer{${getUsedCss(markup)}}`;
+    const css = `${BASE_CSS}${FIRST_FRAME_CSS}${manifest.fontCss}@layer{${getUsedCss(markup)}}`;
     return (
         <html lang="en">
             <head>
@@ -43,7 +43,7 @@ export default function HtmlDocument({
                 <meta name="service-worker" content={SERVICE_WORKER_PATH} />
                 <style dangerouslySetInnerHTML={{ __html: css }} />
             </head>
-            <body>
+            <body className={isShell ? undefined : FIRST_FRAME_CLASS}>
                 <main>
                     <div
                         id={isShell ? 'root' : PAGE_ID}

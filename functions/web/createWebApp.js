@@ -27,6 +27,9 @@ function createSecurityHeaders(backendOrigins) {
         contentSecurityPolicy: { useDefaults: false, directives },
         referrerPolicy: { policy: 'no-referrer' },
         crossOriginResourcePolicy: false,
+        // With these, Chromium can start a second renderer process once the response has arrived.
+        crossOriginOpenerPolicy: false,
+        originAgentCluster: false,
     });
 }
 

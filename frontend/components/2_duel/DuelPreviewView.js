@@ -1,6 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Swords from 'lucide-react-native/icons/swords';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PREVIEW_ROW_COUNT } from '../../../domain/duels/board';
 import describeChallenge from '../../../domain/duels/describeChallenge';
 import { getEffectiveStatus, isDuelActive } from '../../../domain/duels/duelStatus';
@@ -14,7 +14,7 @@ import SectionHeading from '../common/SectionHeading';
 import Tag from '../common/Tag';
 import TextButton from '../common/TextButton';
 import WorkoutCard from '../common/WorkoutCard';
-import { JOIN_BUTTON_ID, PREVIEW_SCROLL_ID } from './prerenderIds';
+import { BELOW_WORKOUT_ID, JOIN_BUTTON_ID, PREVIEW_SCROLL_ID } from './prerenderIds';
 import RankingRow from './RankingRow';
 
 function PreviewActions({ duel, now, joinButton, homeLink }) {
@@ -75,25 +75,31 @@ export default function DuelPreviewView({
             scrollId={PREVIEW_SCROLL_ID}
         >
             <WorkoutCard workout={duel.workout} loadUnit={loadUnit} />
-            <SectionHeading title="Leaderboard">
-                {scoreCount > topRows.length && (
-                    <TextButton label={`See all ${scoreCount}`} {...leaderboardLink} />
+            <View id={BELOW_WORKOUT_ID} style={styles.belowWorkout}>
+                <SectionHeading title="Leaderboard">
+                    {scoreCount > topRows.length && (
+                        <TextButton label={`See all ${scoreCount}`} {...leaderboardLink} />
+                    )}
+                </SectionHeading>
+                {topRows.length > 0 ? (
+                    <View>
+                        {topRows.map((row) => (
+                            <RankingRow key={row.key} row={row} workout={duel.workout} />
+                        ))}
+                    </View>
+                ) : (
+                    <Card>
+                        <AppText variant="paragraph" color="textSecondary" align="center">
+                            No scores on the board.
+                        </AppText>
+                    </Card>
                 )}
-            </SectionHeading>
-            {topRows.length > 0 ? (
-                <View>
-                    {topRows.map((row) => (
-                        <RankingRow key={row.key} row={row} workout={duel.workout} />
-                    ))}
-                </View>
-            ) : (
-                <Card>
-                    <AppText variant="paragraph" color="textSecondary" align="center">
-                        No scores on the board.
-                    </AppText>
-                </Card>
-            )}
-            <TextButton label="Go to Chalkoff" {...homeLink} />
+                <TextButton label="Go to Chalkoff" {...homeLink} />
+            </View>
         </HeroLayout>
     );
 }
+
+const styles = StyleSheet.create({
+    belowWorkout: { gap: 12 },
+});
