@@ -13,7 +13,7 @@ const SEARCH_INDEX = [...movements]
         aliasWords: movement.aliases.map(tokenizeName),
     }));
 
-/** Returns up to `limit` matches `{ name, unit, loads }` for a partly typed name, best first. */
+/** Returns up to `limit` matches `{ name, loads }` for a partly typed name, best first. */
 export default function suggestMovements(text, limit = DEFAULT_LIMIT) {
     const typedWords = tokenizeName(text);
     const exactMatch = findMovement({ name: text });
@@ -30,7 +30,7 @@ export default function suggestMovements(text, limit = DEFAULT_LIMIT) {
     const matches = new Set(matchers.flatMap((matcher) => SEARCH_INDEX.filter(matcher)));
     return [...matches].slice(0, limit).map(({ movement }) => ({
         name: movement.name,
-        unit: movement.unit,
+
         loads: getLoadPair(movement.standardKg),
     }));
 }

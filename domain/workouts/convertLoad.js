@@ -42,3 +42,14 @@ export function getDisplayLoads({ loadKg, altLoadKg }, authorUnit, displayUnit) 
     if (typedLoads.join() === DUMBBELL_PAIR[authorUnit].join()) return DUMBBELL_PAIR[displayUnit];
     return loadsKg.map((value) => getConventionalLoad(value, authorUnit, displayUnit));
 }
+
+/** Returns the loads of `line`, typed in `typedUnit`, as the figures that gyms use in `unit`. */
+export function roundLoadsToUnit(line, typedUnit, unit) {
+    if (typedUnit === unit || !line.loadKg) {
+        return { loadKg: line.loadKg, altLoadKg: line.altLoadKg };
+    }
+    const [loadKg, altLoadKg = null] = getDisplayLoads(line, typedUnit, unit).map((load) =>
+        unit === 'lb' ? load * KG_PER_LB : load,
+    );
+    return { loadKg, altLoadKg };
+}

@@ -2,8 +2,10 @@ import * as z from 'zod';
 import classifyLines from '../../coach/classifyLines.js';
 import parseLineAmount from '../../input/parseLineAmount.js';
 import parseQuantity from '../../input/parseQuantity.js';
-import { AMRAP } from '../constants.js';
+import { AMRAP, FOR_TIME } from '../constants.js';
+import { roundLoadsToUnit } from '../convertLoad.js';
 import workoutSchema from '../workoutSchema.js';
+import getLineUnit from './getLineUnit.js';
 import parseLineLoads from './parseLineLoads.js';
 import parseWorkoutDuration from './parseWorkoutDuration.js';
 
@@ -13,6 +15,11 @@ const FORM_FIELD_BY_WORKOUT_FIELD = {
     quantities: 'amount',
     loadKg: 'load',
     altLoadKg: 'altLoad',
+};
+
+const AMOUNT_MESSAGE_BY_FORMAT = {
+    [AMRAP]: 'Enter one whole number.',
+    [FOR_TIME]: 'Enter a whole number, or one per round like 21-15-9.',
 };
 
 // An unreadable field takes a valid placeholder, so that the other fields' errors appear with it.
@@ -25,9 +32,17 @@ export function inferRoundCount(lines) {
     return schemes.find(Boolean)?.length ?? 1;
 }
 
-function parseLine(line, loadUnit, reportError) {
-    const amount = parseLineAmount(line.amount, line.unit);
-    if (!amount) reportError('amount', 'Enter a whole number, or one per round like 21-15-9.');
+// "Add movement" leaves a blank line at the end, which is not a mistake.
+function dropTrailingBlankLines(lines) {
+    const lastIndex = lines.findLastIndex(
+        ({ name, amount, load, altLoad }) => (name + amount + load + altLoad).trim() !== '',
+    );
+    return lines.slice(0, Math.max(lastIndex, 0) + 1);
+}
+
+function parseLine(line, { format, loadUnit }, reportError) {
+    const amount = parseLineAmount(line.amount, getLineUnit(line));
+    if (!amount) reportError('amount', AMOUNT_MESSAGE_BY_FORMAT[format]);
     const loads = parseLineLoads(line, loadUnit);
     loads.invalidFields.forEach((field) =>
         reportError(field, 'Enter the load as one number, like 22.5.'),
@@ -45,10 +60,8 @@ function parseRounds({ format, rounds, lines }, reportError) {
 }
 
 function parseFields(values, reportError) {
-    const lines = values.lines.map((line, index) =>
-        parseLine(line, values.loadUnit, (field, message) =>
-            reportError(['lines', index, field], message),
-        ),
+    const lines = dropTrailingBlankLines(values.lines).map((line, index) =>
+        parseLine(line, values, (field, message) => reportError(['lines', index, field], message)),
     );
     const { seconds = PLACEHOLDER_DURATION_SEC, error } = parseWorkoutDuration(values.duration);
     if (error) reportError(['duration'], error);
@@ -56,13 +69,17 @@ function parseFields(values, reportError) {
     const typedLoadUnits = [
         ...new Set(lines.filter(({ loadKg }) => loadKg).map(({ loadUnit }) => loadUnit)),
     ];
+    const loadUnit = typedLoadUnits.length === 1 ? typedLoadUnits[0] : values.loadUnit;
     return {
         ...values,
         ...classifyLines(lines),
-        lines,
+        lines: lines.map((line) => ({
+            ...line,
+            ...roundLoadsToUnit(line, line.loadUnit, loadUnit),
+        })),
         durationSec: seconds,
         rounds: parseRounds(values, reportError),
-        loadUnit: typedLoadUnits.length === 1 ? typedLoadUnits[0] : values.loadUnit,
+        loadUnit,
     };
 }
 

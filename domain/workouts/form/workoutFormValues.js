@@ -7,7 +7,7 @@ import parseLineLoads from './parseLineLoads.js';
 export const EMPTY_LINE = {
     name: '',
     amount: '',
-    unit: 'reps',
+    unit: null,
     load: '',
     altLoad: '',
     original: null,

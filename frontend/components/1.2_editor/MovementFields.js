@@ -4,6 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import parseLineAmount from '../../../domain/input/parseLineAmount';
+import describeLineRounds from '../../../domain/workouts/describeLineRounds';
+import getLineUnit from '../../../domain/workouts/form/getLineUnit';
+import formatQuantity from '../../../domain/workouts/formatQuantity';
 import layout from '../../theme/layout';
 import { colors } from '../../theme/tokens';
 import AppText from '../common/AppText';
@@ -24,6 +28,13 @@ function Cell({ label, flex = 1, children }) {
     );
 }
 
+// A scheme such as "0-50-0-0" is hard to read, and too long for its field.
+function describeSkippedRounds(amountText, unit) {
+    const amount = parseLineAmount(amountText, unit);
+    const rounds = amount?.quantity > 0 && describeLineRounds(amount);
+    return rounds ? `${rounds}: ${formatQuantity(amount)}. A 0 skips that round.` : undefined;
+}
+
 const useLineField = (control, index, field) =>
     useController({ control, name: `lines.${index}.${field}` });
 
@@ -36,6 +47,11 @@ export default function MovementFields({ form, index, lineCount, loadUnit, onMov
     const altLoad = useLineField(control, index, 'altLoad');
     // Hiding on blur would remove a suggestion before its tap completes.
     const [showsSuggestions, setShowsSuggestions] = useState(false);
+    const lineUnit = getLineUnit({
+        name: name.field.value,
+        amount: amount.field.value,
+        unit: unit.field.value,
+    });
     const position = index + 1;
     const cellProps = {
         style: styles.cellInput,
@@ -46,7 +62,6 @@ export default function MovementFields({ form, index, lineCount, loadUnit, onMov
 
     function applySuggestion(suggestion) {
         name.field.onChange(suggestion.name);
-        if (amount.field.value === '') unit.field.onChange(suggestion.unit);
         if (suggestion.loads && load.field.value === '') {
             load.field.onChange(String(suggestion.loads[loadUnit][0]));
             altLoad.field.onChange(String(suggestion.loads[loadUnit][1]));
@@ -112,7 +127,7 @@ export default function MovementFields({ form, index, lineCount, loadUnit, onMov
                     <UnitPicker
                         label={`Movement ${position} unit`}
                         amountText={amount.field.value}
-                        value={unit.field.value}
+                        value={lineUnit}
                         onChange={unit.field.onChange}
                     />
                 </Cell>
@@ -135,7 +150,11 @@ export default function MovementFields({ form, index, lineCount, loadUnit, onMov
                     />
                 </Cell>
             </View>
-            {[amount, load, altLoad].map(({ field, fieldState }) => (
+            <FieldMessage
+                error={amount.fieldState.error?.message}
+                hint={describeSkippedRounds(amount.field.value, lineUnit)}
+            />
+            {[load, altLoad].map(({ field, fieldState }) => (
                 <FieldMessage key={field.name} error={fieldState.error?.message} />
             ))}
         </View>

@@ -19,7 +19,8 @@ export default function UnitPicker({ label, amountText, value, onChange }) {
             label: unitLabel,
             tone: unit === effectiveUnit ? 'primary' : 'tonal',
         }));
-        onChange((await showDialog({ title: 'Measured in', choices })) ?? value);
+        const chosenUnit = await showDialog({ title: 'Measured in', choices });
+        if (chosenUnit) onChange(chosenUnit);
     }
 
     return (

@@ -19,12 +19,12 @@ test.each([
 
 test('a lift comes with its standard loads in both units', () => {
     expect(suggestMovements('kettlebell swing', 1)).toEqual([
-        { name: 'Kettlebell swings', unit: 'reps', loads: { kg: [24, 16], lb: [53, 35] } },
+        { name: 'Kettlebell swings', loads: { kg: [24, 16], lb: [53, 35] } },
     ]);
 });
 
 test('a run comes in metres, without loads', () => {
-    expect(suggestMovements('run', 1)).toEqual([{ name: 'Run', unit: 'm', loads: null }]);
+    expect(suggestMovements('run', 1)).toEqual([{ name: 'Run', loads: null }]);
 });
 
 test('the limit bounds the number of matches', () => {

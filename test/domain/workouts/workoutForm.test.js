@@ -66,6 +66,35 @@ test.each(['400-800-1k', '0.4km-0.8km-1km', '400m-800-1000'])(
     },
 );
 
+test.each([
+    ['Run', '400', null, 'm'],
+    ['plank', '45', null, 'sec'],
+    ['Row', '20', null, 'cal'],
+    ['Row', '500', null, 'm'],
+    ['Row', '500', 'cal', 'cal'],
+    ['Run', '30 s', null, 'sec'],
+    ['Juggling', '10', null, 'reps'],
+])('%s %s with the chosen unit %s is measured in %s', (name, amount, unit, expectedUnit) => {
+    expect(workoutFormSchema.parse(buildValues({ name, amount, unit })).lines[0].unit).toBe(
+        expectedUnit,
+    );
+});
+
+test('a blank last line is left out', () => {
+    const values = buildValues();
+    expect(
+        workoutFormSchema.parse({ ...values, lines: [...values.lines, EMPTY_LINE] }).lines,
+    ).toHaveLength(1);
+});
+
+test('pounds among kilograms become the figure that gyms use', () => {
+    const lines = ['24', '135 lbs'].flatMap((load) => buildValues({ load }).lines);
+    expect(workoutFormSchema.parse(buildValues({}, { lines })).lines).toMatchObject([
+        { loadKg: 24 },
+        { loadKg: 61 },
+    ]);
+});
+
 test.each(['7.5', ' 7,5 ', '7:30', '7.5 min'])('a length of %j is 450 seconds', (duration) => {
     expect(workoutFormSchema.parse(buildValues({}, { duration })).durationSec).toBe(450);
 });
