@@ -46,6 +46,7 @@ export const watchProfile = defineWatcher('watchProfile');
 export const watchBadgeAwards = defineWatcher('watchBadgeAwards');
 export const watchRecentResults = defineWatcher('watchRecentResults');
 export const fetchOlderResults = defineAction('fetchOlderResults');
+export const isProfileDeleted = defineAction('isProfileDeleted');
 export const updatePreferences = defineAction('updatePreferences');
 export const clearPushToken = defineAction('clearPushToken');
 

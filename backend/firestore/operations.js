@@ -17,6 +17,7 @@ export { default as writeHeartbeat } from '../live/writeHeartbeat';
 export { default as writePresence } from '../live/writePresence';
 export { default as clearPushToken } from '../profiles/clearPushToken';
 export { default as fetchOlderResults } from '../profiles/fetchOlderResults';
+export { default as isProfileDeleted } from '../profiles/isProfileDeleted';
 export { default as updatePreferences } from '../profiles/updatePreferences';
 export { default as watchBadgeAwards } from '../profiles/watchBadgeAwards';
 export { default as watchProfile } from '../profiles/watchProfile';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import signOut from '../../backend/auth/signOut';
 import watchProfileId from '../../backend/auth/watchProfileId';
-import { watchProfile } from '../../backend/data';
+import { isProfileDeleted, watchProfile } from '../../backend/data';
 import { closeDialog } from './dialogStore';
 import { clearExpiredPendingJoin } from './pendingJoin';
 import {
@@ -12,6 +12,7 @@ import {
     useProfileStore,
 } from './persistence/persistedStores';
 import { dismissAllToasts, showToast } from './toastStore';
+import { setTypedEmail } from './typedEmailStore';
 
 /** `status` is 'restoring', 'signedOut', 'loadingProfile', 'needsName' or 'ready'. */
 export const useSessionStore = create(() => ({
@@ -41,18 +42,25 @@ async function eraseDeletedAccount(profileId) {
     showToast({ title: 'Your account has been deleted' });
 }
 
+// A listener also reports a document as missing when an update to it is acknowledged before its
+// first snapshot, and that must not erase the device's data.
+async function eraseIfDeleted(profileId) {
+    const isDeleted = await isProfileDeleted(profileId).catch(() => false);
+    if (isDeleted && isCurrentAccount(profileId)) await eraseDeletedAccount(profileId);
+}
+
 function applyProfileUpdate(profileId, { data: profile, isOffline, isDenied = false }) {
     // A denied read says nothing about the profile, and must not erase the device's data.
     useSessionStore.setState({ isOffline: isOffline || isDenied });
     if (isOffline || isDenied) return;
 
     const hadProfile = useProfileStore.getState().profile !== null;
-    if (profile ? profile.deleting : hadProfile) {
-        eraseDeletedAccount(profileId);
-        return;
+    if (profile?.deleting) eraseDeletedAccount(profileId);
+    else if (!profile && hadProfile) eraseIfDeleted(profileId);
+    else {
+        useProfileStore.setState({ profile });
+        useSessionStore.setState({ status: profile ? 'ready' : 'needsName' });
     }
-    useProfileStore.setState({ profile });
-    useSessionStore.setState({ status: profile ? 'ready' : 'needsName' });
 }
 
 async function switchAccount(profileId) {
@@ -66,6 +74,7 @@ async function switchAccount(profileId) {
         useSessionStore.setState({ status: statusWithoutProfile });
         closeDialog(null);
         dismissAllToasts();
+        setTypedEmail('');
     }
     useDeviceStore.setState({ lastProfileId: profileId });
 

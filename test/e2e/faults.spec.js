@@ -23,6 +23,7 @@ import {
     dropResponses,
     FIRESTORE_COMMIT,
     FIRESTORE_READ,
+    holdListenResponses,
     restoreNetwork,
 } from './support/networkFaults.js';
 import { expect, test } from './support/test.js';
@@ -261,4 +262,24 @@ test('damaged local storage is reported, and the duels return from the server', 
     await page.goto('/');
     await expect(findText(page, 'Some saved data couldn’t be read')).toBeVisible();
     await expect(findText(page, 'Iron Tuesday')).toBeVisible();
+});
+
+test('a setting that is acknowledged before the profile has loaded keeps the account', async ({
+    page,
+}) => {
+    const athlete = await createTestAthlete('Mika');
+    await signIn(page, athlete);
+    await page.addInitScript(holdListenResponses);
+    await Promise.all([page.waitForResponse(/Listen.*RID=rpc/), page.goto('/build')]);
+    await page.getByRole('radio', { name: 'lb' }).click();
+    await expect
+        .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+        .toContain('"unsentPreferences":null');
+
+    await Promise.all([
+        page.waitForResponse(FIRESTORE_READ),
+        page.evaluate(() => window.releaseListenResponses()),
+    ]);
+    await page.reload();
+    await expect(page.getByRole('radio', { name: 'lb' })).toBeChecked();
 });

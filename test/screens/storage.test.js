@@ -4,7 +4,7 @@ import { createRef, useImperativeHandle } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import watchProfileId from '../../backend/auth/watchProfileId';
 import { createDuel } from '../../backend/callables';
-import { deliverScore } from '../../backend/data';
+import { deliverScore, isProfileDeleted } from '../../backend/data';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import {
     useClockCheckpointStore,
@@ -23,7 +23,7 @@ import {
     takeConsoleMessages,
     terminateApp,
 } from './support/app';
-import { PROFILE } from './support/fakeBackend';
+import { PROFILE, updateServer } from './support/fakeBackend';
 import { advanceTime, shiftWallClock } from './support/fakeDevice';
 import {
     countRound,
@@ -247,4 +247,13 @@ test('deleting the account erases its stored values', async () => {
 
     const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(storedEntries)).not.toContain(PROFILE.id);
+});
+
+test('a profile that only the listener reports as missing erases nothing', async () => {
+    await startClock();
+    isProfileDeleted.mockResolvedValue(false);
+    updateServer({ profile: null });
+    await advanceTime(SECOND_MS);
+
+    expect(getClockDigits()).toBe('11:59');
 });

@@ -29,3 +29,15 @@ export async function holdRequests(page, urlPattern) {
     await page.route(urlPattern, (route) => released.then(() => route.fallback()));
     return releaseRequests;
 }
+
+/** Runs in the page. Delays Firestore's snapshots until `window.releaseListenResponses` is called. */
+export function holdListenResponses() {
+    const { promise: released, resolve } = Promise.withResolvers();
+    const sendRequest = window.fetch;
+    window.releaseListenResponses = resolve;
+    window.fetch = async (...args) => {
+        const response = await sendRequest(...args);
+        if (/Listen.*RID=rpc/.test(response.url)) await released;
+        return response;
+    };
+}

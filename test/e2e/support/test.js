@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { restoreNetwork } from './networkFaults.js';
 
 export { expect };
 
@@ -13,6 +14,8 @@ export const test = baseTest.extend({
             const messages = [];
             collectPageErrors(context, messages);
             await provide(messages);
+            // A request that is still being intercepted would otherwise fail the finished test.
+            await Promise.all(context.pages().map(restoreNetwork));
             expect(messages).toEqual([]);
         },
         { auto: true },

@@ -122,6 +122,7 @@ function mockAccountRequests() {
     );
     mockRequest(callables.deleteAccount, () => updateServer({ profile: null }));
     mockRequest(data.clearPushToken);
+    mockRequest(data.isProfileDeleted, () => server.getState().profile === null);
     mockRequest(data.updatePreferences, (profileId, preferences) =>
         updateServer(({ profile }) => ({ profile: { ...profile, ...preferences } })),
     );
