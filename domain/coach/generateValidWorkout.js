@@ -1,21 +1,8 @@
 import workoutSchema from '../workouts/workoutSchema.js';
-import findMovement from './catalogue/findMovement.js';
-import getAvailableEquipment from './getAvailableEquipment.js';
+import matchesRequest from './matchesRequest.js';
 import planWorkout from './planWorkout.js';
 
 const MAX_ATTEMPT_COUNT = 2;
-
-function matchesRequest(workout, { equipment, format, durationSec }) {
-    const available = getAvailableEquipment(equipment);
-    const isAvailable = (item) => available.includes(item);
-    return (
-        workout.format === format &&
-        workout.durationSec === durationSec &&
-        getAvailableEquipment(workout.equipment).every(isAvailable) &&
-        // The catalogue decides what a line needs, so an unknown movement is rejected too.
-        workout.lines.every((line) => findMovement(line)?.equipment.every(isAvailable))
-    );
-}
 
 /** Returns a validated workout from `plan`, or null if its retry fails too. `onFailure` gets each cause. */
 export default function generateValidWorkout(request, random, { plan = planWorkout, onFailure }) {

@@ -9,6 +9,8 @@ import { createAmrapResult, createCappedResult, createFinishedResult } from './s
 import validateResult from './validateResult.js';
 
 const NOT_AN_INTEGER = 'Enter a whole number.';
+// "945" could be 9:45 or 945 s, so it is read as minutes and the error suggests the first.
+const UNSEPARATED_TIME = /^([1-9]\d?)([0-5]\d)$/;
 
 /** Returns the form's text values for `result`, or empty ones when it is null. */
 export function toScoreFormValues(result, note) {
@@ -45,6 +47,10 @@ export function parseScoreForm(workout, values) {
     for (const field of Object.keys(errors).filter((name) => result[name] === null)) {
         errors[field] =
             field === 'timeSec' ? parseDurationResult(values.timeSec).error : NOT_AN_INTEGER;
+    }
+    const [, minutes, seconds] = values.timeSec.trim().match(UNSEPARATED_TIME) ?? [];
+    if (errors.timeSec && seconds) {
+        errors.timeSec += ` For ${minutes} min ${Number(seconds)} s, type ${minutes}.${seconds}.`;
     }
     return { result: Object.keys(errors).length === 0 ? result : null, errors };
 }

@@ -1,6 +1,10 @@
+import predictResult from '../coach/predictResult.js';
 import { isDuelActive } from '../duels/duelStatus.js';
 import shouldCloseEarly from '../duels/shouldCloseEarly.js';
 import getSortKey from './getSortKey.js';
+
+// Relative to the median athlete of the pace model.
+const MAX_PLAUSIBLE_SPEEDUP = 5;
 
 /** Returns whether a first score from the athlete in `ownRow` would close the duel on `board`. */
 export function wouldCloseDuel(board, ownRow, now) {
@@ -15,4 +19,11 @@ export function wouldCloseDuel(board, ownRow, now) {
 
 export function isWorseResult(workout, result, previousResult) {
     return getSortKey(workout, result) > getSortKey(workout, previousResult);
+}
+
+/** Returns whether `result` is a finish that is more likely a mistaken tap than a real time. */
+export function isImplausiblyFast(workout, { timeSec }) {
+    const prediction = timeSec !== null && predictResult(workout);
+    if (!prediction) return false;
+    return timeSec * MAX_PLAUSIBLE_SPEEDUP < (prediction.timeSec ?? workout.durationSec);
 }

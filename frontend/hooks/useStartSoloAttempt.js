@@ -3,11 +3,21 @@ import { createSoloAttempt, GET_SET_MS } from '../../domain/clock/attemptTransit
 import { canFinishByDeadline, formatTimeLeft } from '../../domain/duels/deadline';
 import formatDurationWithUnits from '../../domain/time/formatDurationWithUnits';
 import { prepareSounds } from '../platform/sounds';
-import { saveAttempt } from '../stores/attemptStore';
+import { findRunningAttempt, saveAttempt } from '../stores/attemptStore';
 import { requestConfirmation } from '../stores/dialogStore';
 import { getServerNow, getSteadyNow } from '../stores/timeSource';
 
-async function confirmStart(duel) {
+async function confirmSecondClock(duel) {
+    const runningAttempt = findRunningAttempt();
+    if (!runningAttempt || runningAttempt.shareCode === duel.shareCode) return true;
+    return requestConfirmation({
+        title: 'Another clock is running',
+        message: `Your attempt at ${runningAttempt.workout.title} keeps running if you start this one.`,
+        confirmLabel: 'Start anyway',
+    });
+}
+
+async function confirmLateStart(duel) {
     const now = getServerNow();
     if (canFinishByDeadline(duel, now + GET_SET_MS)) return true;
     return requestConfirmation({
@@ -21,7 +31,7 @@ export default function useStartSoloAttempt(duel) {
     const navigation = useNavigation();
     return async () => {
         prepareSounds();
-        if (!(await confirmStart(duel))) return;
+        if (!(await confirmSecondClock(duel)) || !(await confirmLateStart(duel))) return;
         saveAttempt(createSoloAttempt(duel, getSteadyNow()));
         navigation.navigate('Timer', { shareCode: duel.shareCode });
     };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { fitSplitsToResult } from '../../domain/scores/attemptResult';
 import formatScore from '../../domain/scores/formatScore';
-import { wouldCloseDuel } from '../../domain/scores/submissionChecks';
+import { isImplausiblyFast, wouldCloseDuel } from '../../domain/scores/submissionChecks';
 import { switchToDuelScreen } from '../navigation/duelNavigation';
 import { removeAttempt } from '../stores/attemptStore';
 import { requestConfirmation } from '../stores/dialogStore';
@@ -13,6 +13,16 @@ import useAsyncAction from './useAsyncAction';
 
 // Lets the request leave before the Leaderboard's render, and on a fast link avoids a flash of "pending".
 const DELIVERY_WAIT_MS = 120;
+
+async function confirmFastFinish(workout, result) {
+    if (!isImplausiblyFast(workout, result)) return true;
+    return requestConfirmation({
+        title: `Finished in ${formatScore(workout, result)}?`,
+        message: 'That is far quicker than this workout usually takes.',
+        confirmLabel: 'Yes, post it',
+        cancelLabel: 'Check it again',
+    });
+}
 
 async function confirmClosing({ boardState, ownRow, workout }, result) {
     if (!ownRow || !wouldCloseDuel(boardState.board, ownRow, getServerNow())) return true;
@@ -34,6 +44,7 @@ export default function useSubmitScore(context) {
         // An edit of the posted score is deliberate, so only a new attempt is compared with it.
         const previousResult = attempt && previousScore?.result;
         const isConfirmed =
+            (await confirmFastFinish(workout, result)) &&
             (await confirmReplacement(workout, result, previousResult)) &&
             (await confirmClosing(context, result));
         if (!isConfirmed || !navigation.isFocused()) return;

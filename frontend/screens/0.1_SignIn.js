@@ -9,11 +9,12 @@ import FormScreen from '../components/common/FormScreen';
 import TextButton from '../components/common/TextButton';
 import useAsyncAction from '../hooks/useAsyncAction';
 import { useSessionStatus } from '../stores/sessionStore';
+import { getTypedEmail } from '../stores/typedEmailStore';
 import ChooseName from './0.2_ChooseName';
 
 export default function SignIn({ navigation }) {
     const { control, handleSubmit, setFocus } = useForm({
-        defaultValues: { email: '', password: '' },
+        defaultValues: { email: getTypedEmail(), password: '' },
     });
     const { run, isBusy, errorMessage } = useAsyncAction(signIn);
     const sessionStatus = useSessionStatus();

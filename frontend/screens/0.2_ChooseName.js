@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import signOut from '../../backend/auth/signOut';
 import claimDisplayName from '../../backend/profiles/claimDisplayName';
@@ -14,11 +14,19 @@ import Screen from '../components/common/Screen';
 import useAsyncAction from '../hooks/useAsyncAction';
 import { useSessionStore } from '../stores/sessionStore';
 
+const LOADING_TIMEOUT_MS = 10000;
+
 const signOutLink = <FooterLink prompt="Not you?" label="Sign out" onPress={signOut} />;
 
 function ProfileLoading() {
     const isOffline = useSessionStore((state) => state.isOffline);
-    if (!isOffline) return <LoadingState label="Signing you in…" />;
+    const [hasTimedOut, setHasTimedOut] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setHasTimedOut(true), LOADING_TIMEOUT_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    if (!isOffline && !hasTimedOut) return <LoadingState label="Signing you in…" />;
     return (
         <Screen>
             <OfflineState message="Your profile will load as soon as you’re back online." />

@@ -13,13 +13,14 @@ import FormScreen from '../components/common/FormScreen';
 import useAsyncAction from '../hooks/useAsyncAction';
 import { useDeviceStore } from '../stores/persistence/persistedStores';
 import { useSessionStatus } from '../stores/sessionStore';
+import { getTypedEmail } from '../stores/typedEmailStore';
 import ChooseName from './0.2_ChooseName';
 
 const PASSWORD_RULES = { validate: (text) => validateNewPassword(text) ?? true };
 
 export default function CreateAccount({ navigation }) {
     const { control, handleSubmit, reset, setFocus } = useForm({
-        defaultValues: { displayName: '', email: '', password: '' },
+        defaultValues: { displayName: '', email: getTypedEmail(), password: '' },
     });
     const [nameRefusal, setNameRefusal] = useState();
     const { run, isBusy, errorMessage } = useAsyncAction(

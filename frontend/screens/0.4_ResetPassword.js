@@ -7,9 +7,10 @@ import Button from '../components/common/Button';
 import FormScreen from '../components/common/FormScreen';
 import StateMessage from '../components/common/StateMessage';
 import useAsyncAction from '../hooks/useAsyncAction';
+import { getTypedEmail } from '../stores/typedEmailStore';
 
 export default function ResetPassword({ navigation }) {
-    const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+    const { control, handleSubmit } = useForm({ defaultValues: { email: getTypedEmail() } });
     const [recipient, setRecipient] = useState(null);
     const { run, isBusy, errorMessage } = useAsyncAction(async ({ email }) => {
         await requestPasswordReset(email);

@@ -59,7 +59,12 @@ export default function GenerateWod() {
                     </>
                 )}
             </ScrollBody>
-            <GenerateActions workout={workout} loadUnit={loadUnit} generation={generation} />
+            <GenerateActions
+                request={request}
+                workout={workout}
+                loadUnit={loadUnit}
+                generation={generation}
+            />
         </Screen>
     );
 }

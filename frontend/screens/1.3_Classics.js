@@ -24,7 +24,7 @@ export default function Classics() {
                     <Card
                         key={workout.title}
                         style={layout.stack}
-                        onPress={() => openInEditor(workout, loadUnit)}
+                        onPress={() => openInEditor(workout, { loadUnit })}
                     >
                         <View style={layout.row}>
                             <AppText variant="subtitle" color="action" style={layout.fill}>

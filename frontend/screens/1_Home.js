@@ -49,7 +49,7 @@ export default function Home({ navigation }) {
                         onPress={() => navigation.navigate('EnterCode')}
                     />
                 </SectionHeading>
-                <ActiveDuelList profileId={profile.id} />
+                <ActiveDuelList profile={profile} />
             </ScrollBody>
         </Screen>
     );

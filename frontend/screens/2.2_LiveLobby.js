@@ -4,6 +4,7 @@ import LobbyActions from '../components/2.2_lobby/LobbyActions';
 import LobbyClosed from '../components/2.2_lobby/LobbyClosed';
 import MemberList from '../components/2.2_lobby/MemberList';
 import DuelPlaceholder from '../components/2_duel/DuelPlaceholder';
+import InviteCard from '../components/2_duel/InviteCard';
 import RedirectToDuel from '../components/2_duel/RedirectToDuel';
 import Notice from '../components/common/Notice';
 import OfflineNotice from '../components/common/OfflineNotice';
@@ -63,6 +64,7 @@ function Lobby({ board, ownRow, isOffline }) {
                     ownProfileId={profileId}
                     hasStarted={session.hasStarted}
                 />
+                {isWaiting && <InviteCard duel={duel} />}
                 <WorkoutCard workout={duel.workout} loadUnit={loadUnit} />
             </ScrollBody>
             <LobbyActions

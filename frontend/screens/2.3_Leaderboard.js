@@ -14,6 +14,7 @@ import Screen from '../components/common/Screen';
 import TopBar from '../components/common/TopBar';
 import useBoard from '../hooks/useBoard';
 import useServices from '../hooks/useServices';
+import useToastPlacement from '../hooks/useToastPlacement';
 import shareMessage from '../platform/shareMessage';
 import { useProfile } from '../stores/sessionStore';
 import { getServerNow } from '../stores/timeSource';
@@ -26,6 +27,7 @@ export default function Leaderboard({ route }) {
     const profile = useProfile();
     const { linkOrigin } = useServices();
     const [bodyHeight, setBodyHeight] = useState(0);
+    useToastPlacement('bottom');
     const { board, isOffline } = boardState;
     if (!board) {
         return (

@@ -15,6 +15,7 @@ import useClockControls from '../hooks/clock/useClockControls';
 import useKeepScreenAwake from '../hooks/clock/useKeepScreenAwake';
 import useLeaveGuard from '../hooks/clock/useLeaveGuard';
 import useAttemptValue from '../hooks/useAttemptValue';
+import useToastPlacement from '../hooks/useToastPlacement';
 import { useAttempt } from '../stores/attemptStore';
 import { closeDialog } from '../stores/dialogStore';
 
@@ -28,6 +29,7 @@ function Clock({ attempt, navigation }) {
     const area = useClockArea(attempt.mode);
     const isFocused = useIsFocused();
     useKeepScreenAwake();
+    useToastPlacement('deferred');
     useLeaveGuard(shareCode, phase);
 
     useEffect(() => {

@@ -1,11 +1,10 @@
 import { nanoid } from 'nanoid/non-secure';
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-const TOAST_DURATION_MS = 4500;
 const MAX_TOAST_COUNT = 3;
 
-export const useToastStore = create(() => ({ toasts: [] }));
+/** `placement` is 'top', 'bottom', or 'deferred' to show only urgent toasts for now. */
+export const useToastStore = create(() => ({ toasts: [], placement: 'top' }));
 
 export function dismissToast(toast) {
     useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== toast) }));
@@ -15,7 +14,7 @@ export function dismissAllToasts() {
     useToastStore.setState({ toasts: [] });
 }
 
-/** Shows `{ title, message, leading, onPress }`, replacing a toast with the same title. */
+/** Shows `{ title, message, leading, onPress, isUrgent }`, replacing a toast with the same title. */
 export function showToast(content) {
     const toast = { ...content, id: nanoid() };
     useToastStore.setState(({ toasts }) => ({
@@ -23,6 +22,4 @@ export function showToast(content) {
             -MAX_TOAST_COUNT,
         ),
     }));
-    AccessibilityInfo.announceForAccessibility(toast.title);
-    setTimeout(() => dismissToast(toast), TOAST_DURATION_MS);
 }

@@ -21,11 +21,11 @@ function announceNewAwards(awards) {
         : awards.filter(({ awardedAt }) => getServerNow() - awardedAt < FIRST_SYNC_WINDOW_MS);
     useSeenStore.setState({ announcedAwardIds: awards.map(getAwardId) });
 
-    for (const { code, title, rule } of BADGE_DEFINITIONS) {
+    for (const { code, title, reason } of BADGE_DEFINITIONS) {
         if (newAwards.some(({ badgeCode }) => badgeCode === code)) {
             showToast({
-                title: `New badge: ${title}`,
-                message: rule,
+                title: `Badge earned: ${title}`,
+                message: reason,
                 leading: <BadgeDisc badgeCode={code} size={44} />,
             });
         }

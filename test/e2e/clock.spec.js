@@ -90,7 +90,7 @@ test('C6: Back asks first, and the clock runs on behind the question', async ({ 
     await page.goBack();
     await expect(page.getByRole('dialog')).toContainText('Leave the clock?');
     await page.clock.fastForward(2 * MINUTE_MS + 1000);
-    await pressDialogButton(page, 'Keep going');
+    await pressDialogButton(page, 'Stay on the clock');
     await expect(findClockDigits(page)).toHaveText(/^09:/);
 });
 

@@ -53,6 +53,7 @@ test('a finish reaches rivals and is posted as a live score', async ({ lobby }) 
     await pressButton(lobby.guestPage, 'Done');
     await expect(findByTestId(lobby.hostPage, 'rival-progress')).toContainText('done in 0:');
     await pressButton(lobby.guestPage, 'Submit score');
+    await pressButton(lobby.guestPage, 'Yes, post it');
     await expect
         .poll(() => readDuelDocuments(lobby.duel, 'scores'))
         .toMatchObject([{ mode: 'live' }]);
@@ -63,6 +64,7 @@ test('a second session can follow once everyone has finished', async ({ lobby })
     for (const page of [lobby.hostPage, lobby.guestPage]) {
         await pressButton(page, 'Done');
         await pressButton(page, 'Submit score');
+        await pressButton(page, 'Yes, post it');
         await expect(findButton(page, 'Invite friends')).toBeVisible();
         await pressButton(page, 'Back');
     }

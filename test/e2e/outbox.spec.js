@@ -110,7 +110,7 @@ test('L6: a closing score whose acknowledgement is lost shows as ranked', async 
     await pressDialogButton(page, 'Post final score');
     await commitRequest;
     await dropRequests(page, FIRESTORE_READ);
-    await expect(findText(page, `${duel.hostName} wins`)).toBeVisible();
+    await expect(findText(page, 'You win')).toBeVisible();
 
     await restoreNetwork(page);
     await expect(findText(page, 'Your score of')).toBeHidden();

@@ -52,11 +52,11 @@ test('the closing score crowns its winner, with confetti once', async ({ page })
     await pressDialogButton(page, 'Post final score');
     await Promise.all([
         expect(page.getByTestId('confetti')).toBeAttached(),
-        expect(findText(page, 'New badge: First win')).toBeVisible(),
+        expect(findText(page, 'Badge earned: First win')).toBeVisible(),
     ]);
 
     await page.reload();
-    await expect(findText(page, `${duel.hostName} wins`)).toBeVisible();
+    await expect(findText(page, 'You win')).toBeVisible();
     expect(await page.getByTestId('confetti').count()).toBe(0);
 });
 

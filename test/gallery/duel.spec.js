@@ -45,7 +45,7 @@ test('a For Time workout', async ({ page, capture }) => {
     await capture('clock-paused', 'Paused');
     await pressButton(page, 'Leave the clock');
     await capture('clock-leave', 'Leave the clock?', WALL_CLOCK_VIEWPORTS);
-    await pressButton(page, 'Keep going');
+    await pressButton(page, 'Stay on the clock');
     await pressButton(page, 'Done');
     await capture('score-for-time', 'Finish time');
     await page.goto('/');

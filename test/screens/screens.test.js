@@ -4,10 +4,16 @@ import { AccessibilityInfo, Keyboard, Modal, Share } from 'react-native';
 import requestPasswordReset from '../../backend/auth/requestPasswordReset';
 import signIn from '../../backend/auth/signIn';
 import signUp from '../../backend/auth/signUp';
-import { generateWorkout } from '../../backend/callables';
-import { clearPushToken, updatePreferences } from '../../backend/data';
+import { createDuel, generateWorkout } from '../../backend/callables';
+import { clearPushToken, updatePreferences, watchProfile, watchScores } from '../../backend/data';
 import { createAmrapResult } from '../../domain/scores/scoreResult';
-import { buildAmrapWorkout, buildParticipant, buildProfile, buildScore } from '../support/fixtures';
+import {
+    buildAmrapWorkout,
+    buildForTimeWorkout,
+    buildParticipant,
+    buildProfile,
+    buildScore,
+} from '../support/fixtures';
 import {
     DUEL_LINK,
     fillFields,
@@ -18,13 +24,20 @@ import {
     pressControl,
     takeConsoleMessages,
 } from './support/app';
-import { PROFILE, seedPublicDuel, SHARE_CODE, updateServer } from './support/fakeBackend';
+import {
+    PROFILE,
+    seedJoinedDuel,
+    seedPublicDuel,
+    SHARE_CODE,
+    updateServer,
+} from './support/fakeBackend';
 import { advanceTime, runLayoutPass } from './support/fakeDevice';
 import {
     getClockDigits,
     launchSignedOut,
     openJoinedDuel,
     openLobbyAsHost,
+    startClock,
 } from './support/scenarios';
 
 const EMPTY_HOME_TITLE = 'No duels yet — generate your first WOD.';
@@ -121,6 +134,31 @@ describe('accounts', () => {
         expect(screen.getByLabelText('Email')).toHaveProp('submitBehavior', 'submit');
     });
 
+    test('the typed email follows to Reset Password', async () => {
+        await launchSignedOut();
+        await pressButton('Sign in');
+        await fillFields({ Email: CREDENTIALS.email });
+        await pressButton('Forgot your password?');
+
+        expect(screen.getByLabelText('Email')).toHaveDisplayValue(CREDENTIALS.email);
+    });
+
+    test('a profile that never arrives offers a retry', async () => {
+        watchProfile.mockReturnValue(() => {});
+        await launchApp();
+        await advanceTime(10000);
+
+        expect(getButton('Try again')).toBeOnTheScreen();
+    });
+
+    test('Home points a returning athlete to History', async () => {
+        updateServer({ profile: buildProfile({ played: 1 }) });
+        await launchApp();
+        await pressButton('See your results');
+
+        expect(getButton('All duels')).toBeOnTheScreen();
+    });
+
     test('Reset Password requests a link', async () => {
         await launchSignedOut();
         await pressButton('Sign in');
@@ -136,7 +174,7 @@ describe('accounts', () => {
         updateServer({ badgeAwards: [{ badgeCode: 'first-win', awardedAt: Date.now() }] });
         await openTab('Profile');
 
-        expect(screen.getByText(/^New badge/)).toBeOnTheScreen();
+        expect(screen.getByText(/^Badge earned/)).toBeOnTheScreen();
         expect(screen.getByTestId('tile-Badges')).toHaveTextContent('1Badges');
     });
 
@@ -160,6 +198,30 @@ describe('creating a duel', () => {
 
         expect(generateWorkout.mock.lastCall[0].equipment).toEqual(['kettlebell']);
         expect(getHeading('Iron Tuesday')).toBeOnTheScreen();
+    });
+
+    test('Generate WOD says when its workout no longer fits the settings', async () => {
+        await pressButton('Generate WOD');
+        await pressButton('Change');
+        await pressControl('checkbox', 'Kettlebell');
+        await pressButton('Done');
+        await pressButton('Generate workout');
+        expect(screen.queryByText(/^Regenerate to use/)).not.toBeOnTheScreen();
+
+        await pressControl('radio', 'For Time');
+        expect(screen.getByText(/^Regenerate to use/)).toBeOnTheScreen();
+    });
+
+    test('edits to a generated workout can be continued', async () => {
+        await pressButton('Generate WOD');
+        await pressButton('Generate workout');
+        await pressButton('Edit');
+        await fillFields({ Title: 'My version' });
+        await pressButton('Back');
+        await pressButton('Edit');
+        await pressButton('Continue my draft');
+
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue('My version');
     });
 
     test('Workout Editor creates a duel from typed fields', async () => {
@@ -248,6 +310,47 @@ describe('a duel', () => {
         await runLayoutPass();
 
         expect(screen.getAllByTestId('ranking-row')[0]).toHaveTextContent(/Rowan9.*7 \+ 12/);
+    });
+
+    test('a mistaken Done is questioned before it is posted', async () => {
+        await startClock(buildForTimeWorkout());
+        await advanceTime(10000);
+        await pressButton('Done');
+        await advanceTime(1000);
+        await pressButton('Submit score');
+
+        expect(getHeading('Finished in 0:10?')).toBeOnTheScreen();
+    });
+
+    test('a toast waits until the athlete has left the clock', async () => {
+        await startClock();
+        updateServer({ badgeAwards: [{ badgeCode: 'first-win', awardedAt: Date.now() }] });
+        await advanceTime(10000);
+        expect(screen.queryByText(/^Badge earned/)).not.toBeOnTheScreen();
+
+        await pressButton('Leave the clock');
+        await pressButton('Leave it running');
+        expect(screen.getByText(/^Badge earned/)).toBeOnTheScreen();
+    });
+
+    test('Home lists a duel before its board has loaded', async () => {
+        watchScores.mockReturnValue(() => {});
+        seedJoinedDuel();
+        await launchApp();
+
+        expect(getButton(/Iron Tuesday/)).toBeOnTheScreen();
+    });
+
+    test('Rematch expects as many athletes as scored', async () => {
+        seedWonDuel();
+        updateServer(({ participants }) => ({
+            participants: [...participants, buildParticipant({ profileId: 'third', finalRank: 3 })],
+        }));
+        await launchApp({ url: DUEL_LINK });
+        await pressButton('Rematch');
+        await pressButton('Create duel');
+
+        expect(createDuel.mock.lastCall[0].expectedAthletes).toBe(3);
     });
 
     test('History opens the Leaderboard of a win with confetti', async () => {

@@ -1,7 +1,11 @@
 import { validateEmail } from '../../../domain/profiles/credentials';
+import { setTypedEmail } from '../../stores/typedEmailStore';
 import FormField from '../common/FormField';
 
-const RULES = { validate: (text) => validateEmail(text) ?? true };
+const RULES = {
+    validate: (text) => validateEmail(text) ?? true,
+    onChange: ({ target }) => setTypedEmail(target.value),
+};
 
 export default function EmailField(fieldProps) {
     return (

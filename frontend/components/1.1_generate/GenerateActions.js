@@ -1,5 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
+import matchesRequest from '../../../domain/coach/matchesRequest';
 import useCreateDuel from '../../hooks/useCreateDuel';
 import useOpenInEditor from '../../hooks/useOpenInEditor';
 import { useIsOnline } from '../../stores/networkStore';
@@ -10,7 +11,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 
-export default function GenerateActions({ workout, loadUnit, generation }) {
+export default function GenerateActions({ request, workout, loadUnit, generation }) {
     const isOnline = useIsOnline();
     const openInEditor = useOpenInEditor();
     const creation = useCreateDuel('generatedWorkout');
@@ -25,6 +26,9 @@ export default function GenerateActions({ workout, loadUnit, generation }) {
     return (
         <ActionBar>
             <Notice tone="danger" message={generation.errorMessage ?? creation.errorMessage} />
+            {workout && !generation.isBusy && !matchesRequest(workout, request) && (
+                <Notice message="Regenerate to use your new settings." />
+            )}
             {workout ? (
                 <>
                     <View style={layout.buttonRow}>
@@ -33,7 +37,7 @@ export default function GenerateActions({ workout, loadUnit, generation }) {
                             label="Edit"
                             tone="tonal"
                             style={layout.fill}
-                            onPress={() => openInEditor(workout, loadUnit)}
+                            onPress={() => openInEditor(workout, { loadUnit })}
                         />
                     </View>
                     <CreateDuelButton

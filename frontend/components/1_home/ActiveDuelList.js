@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Swords from 'lucide-react-native/icons/swords';
 import { View } from 'react-native';
 import useActiveDuels from '../../hooks/useActiveDuels';
@@ -9,7 +10,22 @@ import OfflineState from '../common/OfflineState';
 import StateMessage from '../common/StateMessage';
 import ActiveDuelCard from './ActiveDuelCard';
 
-export default function ActiveDuelList({ profileId }) {
+function EmptyState({ hasPlayed }) {
+    const navigation = useNavigation();
+    if (!hasPlayed) {
+        return <StateMessage icon={Swords} title="No duels yet — generate your first WOD." />;
+    }
+    return (
+        <StateMessage
+            icon={Swords}
+            title="No duels running"
+            message="Start the next one, or see how the last one ended."
+            action={{ label: 'See your results', onPress: () => navigation.navigate('History') }}
+        />
+    );
+}
+
+export default function ActiveDuelList({ profile: { id: profileId, played } }) {
     const { duels, isLoading, isOffline } = useActiveDuels(profileId);
     const now = useNow();
 
@@ -18,7 +34,7 @@ export default function ActiveDuelList({ profileId }) {
             return <OfflineState message="Your duels will show up when you’re back online." />;
         }
         if (isLoading) return <LoadingState label="Loading your duels…" />;
-        return <StateMessage icon={Swords} title="No duels yet — generate your first WOD." />;
+        return <EmptyState hasPlayed={played > 0} />;
     }
     return (
         <View style={layout.stack}>

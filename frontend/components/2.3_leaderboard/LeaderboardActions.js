@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import buildInviteMessage from '../../../domain/duels/buildInviteMessage';
 import { isDuelActive } from '../../../domain/duels/duelStatus';
+import useEnterLobby from '../../hooks/live/useEnterLobby';
 import useNow from '../../hooks/useNow';
 import useServices from '../../hooks/useServices';
 import { openDuelScreen, switchToDuelScreen } from '../../navigation/duelNavigation';
@@ -15,9 +16,14 @@ import Button from '../common/Button';
 
 const SECONDARY_BUTTON = { tone: 'tonal', style: layout.fill };
 
-function NextStepButton({ shareCode, ownRow }) {
+function NextStepButton({ duel, ownRow }) {
+    const { shareCode } = duel;
+    const enterLobby = useEnterLobby(shareCode);
     const attempt = useAttempt(shareCode);
     const undeliveredEntry = useUndeliveredEntry(shareCode);
+    if (ownRow && duel.status === 'live' && duel.liveStartAt === null) {
+        return <Button label="Enter lobby" tone="go" style={layout.fill} onPress={enterLobby} />;
+    }
     if (attempt) return <ResumeButton {...SECONDARY_BUTTON} attempt={attempt} />;
     if (ownRow?.score || undeliveredEntry) {
         return (
@@ -45,7 +51,7 @@ export default function LeaderboardActions({ board, ownRow }) {
         <ActionBar>
             {isDuelActive(duel, now) ? (
                 <View style={layout.buttonRow}>
-                    <NextStepButton shareCode={duel.shareCode} ownRow={ownRow} />
+                    <NextStepButton duel={duel} ownRow={ownRow} />
                     <Button
                         label="Invite friends"
                         style={layout.fill}

@@ -8,7 +8,7 @@ import RankingRow from '../2_duel/RankingRow';
 import SplitList from '../common/SplitList';
 
 /** A leaderboard row that slides from its previous `index`. `details` holds its note and splits. */
-function MovingRow({ row, index, height, workout, details, isOwn }) {
+function MovingRow({ row, index, height, workout, details, isOwn, isPending }) {
     const offset = useSharedValue(0);
     const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
     const previousIndex = useRef(index);
@@ -37,6 +37,7 @@ function MovingRow({ row, index, height, workout, details, isOwn }) {
                 workout={workout}
                 note={details?.note || null}
                 isOwn={isOwn}
+                isPending={isPending}
                 onPress={hasDetails ? showDetails : undefined}
             />
         </Animated.View>

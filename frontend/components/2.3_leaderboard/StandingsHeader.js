@@ -19,10 +19,11 @@ export default function StandingsHeader({ board, ownRow }) {
     const now = useNow();
     const { duel, participantCount } = board;
     const { statusLabel, headline } = describeChallenge(board, now);
+    const finalHeadline = ownRow?.isWinner ? 'You win' : headline;
     const isActive = isDuelActive(duel, now);
     return (
         <View style={[layout.column, styles.header]}>
-            <SectionHeading title={isActive ? describeStanding(board, ownRow) : headline}>
+            <SectionHeading title={isActive ? describeStanding(board, ownRow) : finalHeadline}>
                 <Tag
                     tone="neutral"
                     label={

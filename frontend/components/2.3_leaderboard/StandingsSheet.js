@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { watchScoreDetails } from '../../../backend/data';
 import useSubscription from '../../hooks/useSubscription';
+import { useUndeliveredEntry } from '../../stores/outboxStore';
 import layout from '../../theme/layout';
 import OutboxNotice from '../2_duel/OutboxNotice';
 import { RANKING_ROW_HEIGHT } from '../2_duel/RankingRow';
@@ -21,6 +22,7 @@ export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeig
         () => new Map(scoreDetails?.map((details) => [details.profileId, details])),
         [scoreDetails],
     );
+    const hasPendingScore = useUndeliveredEntry(shareCode)?.state === 'pending';
     const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
     const rowHeight =
         useWindowDimensions().fontScale > 1.3 ? LARGE_TEXT_ROW_HEIGHT : RANKING_ROW_HEIGHT;
@@ -37,6 +39,7 @@ export default function StandingsSheet({ board, ownRow, isOffline, collapsedHeig
             workout={workout}
             details={detailsByProfileId.get(row.profileId)}
             isOwn={row === ownRow}
+            isPending={row === ownRow && hasPendingScore}
         />
     );
     const notices = (

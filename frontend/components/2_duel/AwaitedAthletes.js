@@ -22,7 +22,9 @@ export default function AwaitedAthletes({ board, ownRow, now }) {
         <Notice
             icon={Hourglass}
             message={sentences.filter(Boolean).join(' ')}
-            actions={[{ label: 'Nudge the group', onPress: nudgeGroup }]}
+            actions={
+                participantCount > 1 ? [{ label: 'Nudge the group', onPress: nudgeGroup }] : []
+            }
         />
     );
 }

@@ -23,7 +23,12 @@ export default function DuelActions({ duel, ownRow, session, isHost }) {
             {attempt ? (
                 <ResumeButton attempt={attempt} icon={TimerIcon} />
             ) : (
-                <Button label="Start solo attempt" icon={Play} onPress={startSoloAttempt} />
+                <Button
+                    label="Start solo attempt"
+                    tone={session.isLive ? 'tonal' : 'primary'}
+                    icon={Play}
+                    onPress={startSoloAttempt}
+                />
             )}
             {!isRacing && <LiveSessionButton duel={duel} session={session} isHost={isHost} />}
             {!attempt && (

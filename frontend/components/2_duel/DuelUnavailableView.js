@@ -16,7 +16,7 @@ export default function DuelUnavailableView({ homeLink, children }) {
     );
     return (
         <HeroLayout
-            headline="Missed this one"
+            headline="This one’s gone"
             summary="There’s always another workout."
             footer={footer}
         >
@@ -24,7 +24,7 @@ export default function DuelUnavailableView({ homeLink, children }) {
                 <StateMessage
                     icon={Unlink}
                     title={UNAVAILABLE_MESSAGE}
-                    message="Ask for a new link, or start a duel of your own."
+                    message="Its host deleted it, or the code is mistyped. Any result you earned stays in your History."
                 />
             </Card>
             {children}

@@ -18,7 +18,10 @@ export default function ParticipantSection({ board, ownRow, now }) {
     const isActive = isDuelActive(duel, now);
     const { rows } = trimBoard(board, LISTED_ROW_COUNT, ownRow.profileId);
     const unscoredLabel = isActive ? 'to go' : 'No score';
-    const progress = `${scoreCount} of ${participantCount} ${scoreCount === 1 ? 'has' : 'have'} scored`;
+    const progress =
+        scoreCount === 0
+            ? 'No scores yet'
+            : `${scoreCount} of ${participantCount} ${scoreCount === 1 ? 'has' : 'have'} scored`;
     const openLeaderboard = () => navigation.navigate('Leaderboard', { shareCode: duel.shareCode });
 
     return (

@@ -19,11 +19,11 @@ function Glyph({ icon: Icon, label, ...iconProps }) {
     );
 }
 
-function ScoreColumn({ row, workout }) {
+function ScoreColumn({ row, workout, isPending }) {
     if (!row.score) {
         return row.rank === null ? (
             <AppText variant="caption" color="textSecondary">
-                No score
+                {isPending ? 'Pending' : 'No score'}
             </AppText>
         ) : null;
     }
@@ -39,9 +39,22 @@ function ScoreColumn({ row, workout }) {
     );
 }
 
-export default function RankingRow({ row, workout, note, isOwn = false, onPress }) {
+export default function RankingRow({
+    row,
+    workout,
+    note,
+    isOwn = false,
+    isPending = false,
+    onPress,
+}) {
     const Container = onPress ? Touchable : View;
-    const badges = BADGE_DEFINITIONS.filter(({ code }) => row.badges.includes(code));
+    const badgeGlyphs = BADGE_DEFINITIONS.filter(({ code }) => row.badges.includes(code)).map(
+        ({ code, title }) => (
+            <Glyph key={code} icon={BADGE_APPEARANCE[code].icon} label={`${title} badge`} />
+        ),
+    );
+    // On a narrow screen, several badges beside the name would leave no room for it.
+    const areBadgesBelow = badgeGlyphs.length > 1;
     return (
         <Container
             testID="ranking-row"
@@ -60,21 +73,23 @@ export default function RankingRow({ row, workout, note, isOwn = false, onPress 
                     {row.isWinner && (
                         <Glyph icon={Crown} label="Winner" color={colors.text} fill={colors.gold} />
                     )}
-                    {badges.map(({ code, title }) => (
-                        <Glyph
-                            key={code}
-                            icon={BADGE_APPEARANCE[code].icon}
-                            label={`${title} badge`}
-                        />
-                    ))}
+                    {!areBadgesBelow && badgeGlyphs}
                 </View>
-                {note && (
-                    <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                        {note}
-                    </AppText>
+                {(areBadgesBelow || note) && (
+                    <View style={[layout.row, styles.nameLine]}>
+                        {areBadgesBelow && badgeGlyphs}
+                        <AppText
+                            variant="caption"
+                            color="textSecondary"
+                            numberOfLines={1}
+                            style={layout.shrink}
+                        >
+                            {note}
+                        </AppText>
+                    </View>
                 )}
             </View>
-            <ScoreColumn row={row} workout={workout} />
+            <ScoreColumn row={row} workout={workout} isPending={isPending} />
         </Container>
     );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import buildResultMessage from '../../../domain/duels/buildResultMessage';
+import { MAX_PARTICIPANT_COUNT, MIN_EXPECTED_ATHLETES } from '../../../domain/limits';
 import useOpenInEditor from '../../hooks/useOpenInEditor';
 import useServices from '../../hooks/useServices';
 import shareMessage from '../../platform/shareMessage';
@@ -12,6 +13,13 @@ export default function ResultActions({ board }) {
     const { linkOrigin } = useServices();
     const profile = useProfile();
     const openInEditor = useOpenInEditor();
+    // A rematch must not close before the same number of athletes has scored.
+    const duelSettings = {
+        expectedAthletes: Math.min(
+            Math.max(board.scoreCount, MIN_EXPECTED_ATHLETES),
+            MAX_PARTICIPANT_COUNT,
+        ),
+    };
     const shareResult = () => shareMessage(buildResultMessage(board, linkOrigin, getServerNow()));
     return (
         <View style={layout.buttonRow}>
@@ -20,7 +28,7 @@ export default function ResultActions({ board }) {
                 <Button
                     label="Rematch"
                     style={layout.fill}
-                    onPress={() => openInEditor(board.duel.workout)}
+                    onPress={() => openInEditor(board.duel.workout, { duelSettings })}
                 />
             )}
         </View>

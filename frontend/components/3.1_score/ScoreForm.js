@@ -73,6 +73,12 @@ export default function ScoreForm({ context }) {
             }
         >
             <ResultFigures {...summarizeResult(workout, result, stoppedAtSec)} />
+            {boardState.isUnavailable && (
+                <Notice
+                    tone="warning"
+                    message="The host has deleted this duel, so a score can’t be posted."
+                />
+            )}
             {hasDuelEnded && (
                 <Notice
                     tone="warning"
@@ -95,7 +101,9 @@ export default function ScoreForm({ context }) {
                 label="Note"
                 placeholder="Seen by athletes in this duel"
                 hint={`${values.note.length}/${MAX_SCORE_NOTE_LENGTH}`}
+                multiline
                 enterKeyHint="done"
+                submitBehavior="blurAndSubmit"
             />
         </FormScreen>
     );

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore } from '../../stores/toastStore';
 import layout from '../../theme/layout';
@@ -6,11 +7,19 @@ import { colors } from '../../theme/tokens';
 import AppText from './AppText';
 import Card from './Card';
 
-// Leaves the top bar's buttons uncovered.
+const TOAST_DURATION_MS = 4500;
+// These leave the top bar and a one-row action bar uncovered.
 const TOP_OFFSET = 56;
+const BOTTOM_OFFSET = 80;
 
 function Toast({ toast }) {
     const { title, message, leading, onPress } = toast;
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(toast.title);
+        const timer = setTimeout(() => dismissToast(toast), TOAST_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [toast]);
 
     function handlePress() {
         dismissToast(toast);
@@ -39,14 +48,14 @@ function Toast({ toast }) {
 }
 
 export default function ToastHost() {
-    const toasts = useToastStore((state) => state.toasts);
-    const { top } = useSafeAreaInsets();
+    const { toasts, placement } = useToastStore();
+    const { top, bottom } = useSafeAreaInsets();
+    const shownToasts = toasts.filter(({ isUrgent }) => isUrgent || placement !== 'deferred');
+    const position =
+        placement === 'top' ? { top: top + TOP_OFFSET } : { bottom: bottom + BOTTOM_OFFSET };
     return (
-        <View
-            role="status"
-            style={[layout.column, layout.stack, styles.host, { top: top + TOP_OFFSET }]}
-        >
-            {toasts.map((toast) => (
+        <View role="status" style={[layout.column, layout.stack, styles.host, position]}>
+            {shownToasts.map((toast) => (
                 <Toast key={toast.id} toast={toast} />
             ))}
         </View>

@@ -17,7 +17,7 @@ export default function useLeaveGuard(shareCode, phase) {
         const choice = await showDialog({
             title: 'Leave the clock?',
             choices: phase === 'getSet' ? LEAVE_CHOICES : [STOP_CHOICE, ...LEAVE_CHOICES],
-            cancelLabel: 'Keep going',
+            cancelLabel: 'Stay on the clock',
         });
         if (choice === 'discard' && phase !== 'getSet' && !(await confirmDiscard())) return;
         if (choice === 'stop') applyTransition(shareCode, stopAttemptEarly);

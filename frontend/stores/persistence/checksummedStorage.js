@@ -36,6 +36,7 @@ const checksummedStorage = {
             showToast({
                 title: 'Couldn’t save on this device',
                 message: 'Free up some space, and keep Chalkoff open until your score is in.',
+                isUrgent: true,
             });
         }),
     removeItem: (key) => AsyncStorage.removeItem(key),

@@ -26,6 +26,12 @@ test('T4: a finish exactly at the cap is accepted', () => {
     expect(parseFields(FRAN, { timeSec: '20:00' }).result).toEqual(createFinishedResult(1200));
 });
 
+test('a time with no separator gets an error that shows how to type it', () => {
+    expect(parseFields(FRAN, { timeSec: '945' }).errors.timeSec).toBe(
+        'That is over the 20:00 cap. For 9 min 45 s, type 9.45.',
+    );
+});
+
 test('empty extra reps mean 0', () => {
     expect(parseFields(AMRAP_WORKOUT, { rounds: ' 5 ' }).result).toEqual(createAmrapResult(5, 0));
 });
