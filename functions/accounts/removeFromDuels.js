@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import isDuelFinal from '../../domain/closing/isDuelFinal.js';
 import { database, getDuelRef, getProfileRef } from '../database.js';
-import DUEL_COLLECTION_IDS from '../duels/duelCollectionIds.js';
+import deleteParticipantDocuments from '../duels/deleteParticipantDocuments.js';
 import readDocuments from '../firestore/readDocuments.js';
 
 // Keeps the rank occupied on a closed board, so that no other athlete moves up.
@@ -54,9 +54,7 @@ export default function removeFromDuels(duelRefs, profileId) {
         await removeFromHostHeartbeats(transaction, duels, profileId);
 
         for (const [index, duelRef] of duelRefs.entries()) {
-            for (const collectionId of DUEL_COLLECTION_IDS) {
-                transaction.delete(duelRef.collection(collectionId).doc(profileId));
-            }
+            deleteParticipantDocuments(transaction, duelRef, profileId);
             if (duels[index] && participants[index]) {
                 recordRemoval(transaction, duels[index], participants[index]);
             }
