@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { appUrl } from './dev/runner/environment.js';
 import chromiumOptions from './scripts/chromiumOptions.js';
 
@@ -13,7 +14,8 @@ export default defineConfig({
         { name: 'release', testDir: 'test/release' },
     ],
     fullyParallel: true,
-    workers: 3,
+    // One more than the cores, because tests also wait. Beyond five, the emulators are the limit.
+    workers: Math.min(availableParallelism() + 1, 5),
     // The Firestore emulator never delivers a write that commits while a listener is being added.
     retries: 1,
     timeout: 150000,

@@ -5,14 +5,17 @@ import { runWithCleanup, shutDown } from '../dev/runner/lifecycle.js';
 import startBackend from '../dev/runner/startBackend.js';
 import startPreviewServer from '../dev/runner/startPreviewServer.js';
 
+// In a run this short, the JVM's optimizing compiler costs the Firestore emulator more than it saves.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 const buildJestCommand = (...args) => ['jest', '--selectProjects', ...args];
 
 const SUITES = {
     lint: { command: ['npm', 'run', 'lint'] },
     domain: { command: buildJestCommand('domain') },
     screens: { command: buildJestCommand('ios', 'android') },
-    rules: { command: buildJestCommand('rules', '--runInBand'), needsEmulators: true },
-    functions: { command: buildJestCommand('functions', '--runInBand'), needsEmulators: true },
+    rules: { command: buildJestCommand('rules'), needsEmulators: true },
+    functions: { command: buildJestCommand('functions'), needsEmulators: true },
     e2e: {
         command: ['playwright', 'test', '--project=e2e'],
         needsEmulators: true,

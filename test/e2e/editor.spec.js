@@ -37,7 +37,7 @@ test('T1, T2: a decimal comma and a grouped distance are stored as meant', async
     await openEditor(page);
     await fillFields(page, {
         Title: 'Carry',
-        'Movement 1 name': 'Farmers carry',
+        'Movement 1 name': 'Yoke carry',
         'Movement 1 amount': '1,000',
     });
     await pressButton(page, 'Movement 1 unit: reps');
