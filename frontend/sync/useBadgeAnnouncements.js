@@ -14,6 +14,13 @@ const WATCH_WINDOW_MS = 30 * DAY_MS;
 // On a device's first sync, older awards were presumably seen elsewhere.
 const FIRST_SYNC_WINDOW_MS = 10 * MINUTE_MS;
 
+function describeBadges(badges) {
+    const titles = badges.map(({ title }) => title).join(', ');
+    return badges.length === 1
+        ? { title: `Badge earned: ${titles}`, message: badges[0].reason }
+        : { title: `Badges earned: ${titles}` };
+}
+
 function announceNewAwards(awards) {
     const { announcedAwardIds } = useSeenStore.getState();
     const newAwards = announcedAwardIds
@@ -21,15 +28,14 @@ function announceNewAwards(awards) {
         : awards.filter(({ awardedAt }) => getServerNow() - awardedAt < FIRST_SYNC_WINDOW_MS);
     useSeenStore.setState({ announcedAwardIds: awards.map(getAwardId) });
 
-    for (const { code, title, reason } of BADGE_DEFINITIONS) {
-        if (newAwards.some(({ badgeCode }) => badgeCode === code)) {
-            showToast({
-                title: `Badge earned: ${title}`,
-                message: reason,
-                leading: <BadgeDisc badgeCode={code} size={44} />,
-            });
-        }
-    }
+    const badges = BADGE_DEFINITIONS.filter(({ code }) =>
+        newAwards.some(({ badgeCode }) => badgeCode === code),
+    );
+    if (badges.length === 0) return;
+    showToast({
+        ...describeBadges(badges),
+        leading: <BadgeDisc badgeCode={badges[0].code} size={44} />,
+    });
 }
 
 export default function useBadgeAnnouncements(profileId) {

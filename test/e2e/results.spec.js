@@ -52,7 +52,7 @@ test('the closing score crowns its winner, with confetti once', async ({ page })
     await pressDialogButton(page, 'Post final score');
     await Promise.all([
         expect(page.getByTestId('confetti')).toBeAttached(),
-        expect(findText(page, 'Badge earned: First win')).toBeVisible(),
+        expect(findText(page, /Badges? earned: First win/)).toBeVisible(),
     ]);
 
     await page.reload();
