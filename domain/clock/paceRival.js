@@ -2,12 +2,11 @@ import formatDuration from '../time/formatDuration.js';
 
 const RIVAL_CANDIDATE_COUNT = 5;
 
-/** Returns the profile ids of the leading other athletes, whose splits are worth downloading. */
-export function listRivalCandidateIds(rows, ownProfileId) {
+/** Returns the rows of the leading other athletes, whose splits are worth downloading. */
+export function listRivalCandidates(rows, ownProfileId) {
     return rows
         .filter(({ profileId, score }) => score && profileId !== ownProfileId)
-        .slice(0, RIVAL_CANDIDATE_COUNT)
-        .map(({ profileId }) => profileId);
+        .slice(0, RIVAL_CANDIDATE_COUNT);
 }
 
 /** Returns `{ name, splitsSec }` for the best-ranked other athlete who has splits, or null. */

@@ -5,10 +5,23 @@ import { pickResult } from '../../domain/scores/scoreResult';
 import { useAttempt } from '../stores/attemptStore';
 import { useCachedDuel } from '../stores/duelCacheStore';
 import { useUndeliveredEntry } from '../stores/outboxStore';
+import { useOutboxStore } from '../stores/persistence/persistedStores';
 import { useProfile } from '../stores/sessionStore';
 import useBoard from './useBoard';
 
 const BLANK_SCORE = { result: null, note: null, splitsSec: [], mode: 'solo' };
+
+/** Returns the note and splits of the athlete's own `score`: null for none, undefined until known. */
+function usePostedDetails(score) {
+    const cachedDuel = useCachedDuel(score?.duelId);
+    const outboxEntry = useOutboxStore((state) => state.entries[score?.duelId]);
+    if (!score) return null;
+    if (outboxEntry?.submissionId === score.submissionId) {
+        return { note: outboxEntry.note, splitsSec: outboxEntry.splitsSec };
+    }
+    const cachedScore = findRow(cachedDuel?.board, score.profileId)?.score;
+    return cachedScore?.submissionId === score.submissionId ? cachedDuel.ownDetails : undefined;
+}
 
 /**
  * Gathers what Score Entry knows about a duel. `previousScore` is the athlete's queued or posted
@@ -19,12 +32,12 @@ export default function useScoreContext(shareCode) {
     const boardState = useBoard(shareCode);
     const attempt = useAttempt(shareCode);
     const queuedScore = useUndeliveredEntry(shareCode);
-    const cachedDuel = useCachedDuel(shareCode);
     const ownRow = findRow(boardState.board, profileId);
+    const postedDetails = usePostedDetails(ownRow?.score);
 
     const postedScore = ownRow?.score && {
         ...BLANK_SCORE,
-        ...cachedDuel?.ownDetails,
+        ...postedDetails,
         result: pickResult(ownRow.score),
         mode: ownRow.score.mode,
     };
@@ -44,9 +57,8 @@ export default function useScoreContext(shareCode) {
         attempt,
         workout: attempt?.workout ?? boardState.board?.duel.workout,
         previousScore,
-        postedNote: postedScore?.note ?? null,
         // An edit made before the posted note and splits have loaded would erase them.
-        isAwaitingDetails: !attempt && Boolean(postedScore) && !cachedDuel,
+        isAwaitingDetails: !attempt && Boolean(postedScore) && postedDetails === undefined,
         initialScore: clockScore ?? previousScore ?? BLANK_SCORE,
     };
 }

@@ -14,6 +14,5 @@ export default function ScoreEntry({ route }) {
         return <DuelPlaceholder shareCode={shareCode} boardState={boardState} title="Your score" />;
     }
 
-    // A note edited on another device can arrive after the first render, and must reach the form.
-    return <ScoreForm key={context.postedNote} context={context} />;
+    return <ScoreForm context={context} />;
 }

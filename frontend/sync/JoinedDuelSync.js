@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
-import { watchScoreDetails } from '../../backend/data';
-import { findPaceRival, listRivalCandidateIds } from '../../domain/clock/paceRival';
 import { findRow, trimBoard } from '../../domain/duels/board';
 import { useLiveBoard } from '../hooks/useBoard';
-import useSubscription from '../hooks/useSubscription';
 import { cacheDuel, removeCachedDuel } from '../stores/duelCacheStore';
 import { confirmDelivery } from '../stores/outboxStore';
+import useBoardDetails from './useBoardDetails';
 
 const CACHED_ROW_COUNT = 30;
 // Merges the snapshots of one commit into one save, after the visible screen has updated.
@@ -14,27 +12,20 @@ const SAVE_DELAY_MS = 50;
 /** Keeps the saved copy of one joined duel current. */
 export default function JoinedDuelSync({ shareCode, profileId }) {
     const { board, isUnavailable } = useLiveBoard(shareCode);
-    // Sorted, so that a change of order among the leaders keeps the listener.
-    const profileIds = board && [profileId, ...listRivalCandidateIds(board.rows, profileId)].sort();
-    const { data: scoreDetails } = useSubscription(
-        watchScoreDetails,
-        board && { shareCode, profileIds },
-    );
+    const details = useBoardDetails(board, profileId);
 
     useEffect(() => {
-        if (!board || !scoreDetails) return undefined;
+        if (!details) return undefined;
         const timer = setTimeout(
             () =>
                 cacheDuel(shareCode, {
+                    ...details,
                     board: trimBoard(board, CACHED_ROW_COUNT, profileId),
-                    ownDetails:
-                        scoreDetails.find((details) => details.profileId === profileId) ?? null,
-                    paceRival: findPaceRival(board.rows, scoreDetails, profileId),
                 }),
             SAVE_DELAY_MS,
         );
         return () => clearTimeout(timer);
-    }, [board, scoreDetails, shareCode, profileId]);
+    }, [board, details, shareCode, profileId]);
 
     useEffect(() => {
         if (isUnavailable) removeCachedDuel(shareCode);
