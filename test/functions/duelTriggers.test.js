@@ -40,9 +40,12 @@ test.each([
 });
 
 test('the trigger of a duel that went straight to its tombstone succeeds', async () => {
-const duel = await seedDuel(['ana'], { status: 'closed' });
-const event = await writeWithEvent(duel.path, { status: 'deleted', workoutId: FieldValue.delete() });
-await expect(handleDuelUpdated(event)).resolves.toBeUndefined();
+    const duel = await seedDuel(['ana'], { status: 'closed' });
+    const event = await writeWithEvent(duel.path, {
+        status: 'deleted',
+        workoutId: FieldValue.delete(),
+    });
+    await expect(handleDuelUpdated(event)).resolves.toBeUndefined();
 });
 
 test('late and replayed triggers write nothing to a purged duel', async () => {

@@ -50,14 +50,13 @@ function Toast({ toast }) {
 export default function ToastHost() {
     const { toasts, placement } = useToastStore();
     const { top, bottom } = useSafeAreaInsets();
-    const shownToasts = toasts.filter(({ isUrgent }) => isUrgent || placement !== 'deferred');
+    // One at a time, newest first, because a stack would cover half of a small screen.
+    const toast = toasts.findLast(({ isUrgent }) => isUrgent || placement !== 'deferred');
     const position =
         placement === 'top' ? { top: top + TOP_OFFSET } : { bottom: bottom + BOTTOM_OFFSET };
     return (
-        <View role="status" style={[layout.column, layout.stack, styles.host, position]}>
-            {shownToasts.map((toast) => (
-                <Toast key={toast.id} toast={toast} />
-            ))}
+        <View role="status" style={[layout.column, styles.host, position]}>
+            {toast && <Toast key={toast.id} toast={toast} />}
         </View>
     );
 }

@@ -5,7 +5,7 @@ import { AMRAP, NO_EQUIPMENT } from '../../../domain/workouts/constants';
 import watchExternalStorage from '../../platform/watchExternalStorage';
 import checksummedStorage from './checksummedStorage';
 
-// Changing the shape of any persisted state requires a new version and a `migrate` option.
+// A change that makes stored state invalid requires a new version and a `migrate` option.
 const STORAGE_FORMAT_VERSION = 1;
 
 const deviceStores = [];
