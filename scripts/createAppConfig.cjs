@@ -7,7 +7,7 @@ module.exports = function createAppConfig(assetDirectory) {
     return {
         name: 'Chalkoff',
         slug: 'chalkoff',
-        version: '1.0.0',
+        version: '1.0.1',
         scheme: 'chalkoff',
         platforms: ['ios', 'android', 'web'],
         // The navigator locks every screen but the clock to portrait.
