@@ -6,9 +6,10 @@ import { useDuelCacheStore } from './persistence/persistedStores';
 /** Returns `{ board, ownDetails, paceRival }` for a joined, active duel, or undefined. */
 export const useCachedDuel = (shareCode) => useDuelCacheStore((state) => state.duels[shareCode]);
 
-export function cacheDuel(shareCode, cachedDuel) {
-    // Most duels are unchanged at startup, and each save writes all of them.
+export function cacheDuel(shareCode, fields) {
     const previous = useDuelCacheStore.getState().duels[shareCode];
+    const cachedDuel = { ...previous, ...fields };
+    // Most duels are unchanged at startup, and each save writes all of them.
     if (isDeepEqual(previous, cachedDuel)) return;
     useDuelCacheStore.setState(({ duels }) => ({ duels: { ...duels, [shareCode]: cachedDuel } }));
 }

@@ -12,8 +12,8 @@ function listSourceScores(board, profileId) {
 }
 
 /**
- * Returns the `ownDetails` and `paceRival` that belong to `board`, or null until they are known.
- * Notes and splits change only with a submission, so they are downloaded only after one.
+ * Returns the `ownDetails` and `paceRival` that belong to `board`: null until they are known, and an
+ * empty object if the saved ones still do. Notes and splits change only with a submission.
  */
 export default function useBoardDetails(board, profileId) {
     const shareCode = board?.duel.shareCode;
@@ -36,11 +36,11 @@ export default function useBoardDetails(board, profileId) {
     return useMemo(() => {
         if (!board) return null;
         if (!hasScores) return { ownDetails: null, paceRival: null };
-        if (isCached) return { ownDetails: cachedDuel.ownDetails, paceRival: cachedDuel.paceRival };
+        if (isCached) return {};
         if (!scoreDetails) return null;
         return {
             ownDetails: scoreDetails.find((details) => details.profileId === profileId) ?? null,
             paceRival: findPaceRival(board.rows, scoreDetails, profileId),
         };
-    }, [board, hasScores, isCached, cachedDuel, scoreDetails, profileId]);
+    }, [board, hasScores, isCached, scoreDetails, profileId]);
 }
