@@ -212,6 +212,14 @@ describe('creating a duel', () => {
         expect(screen.getByText(/^Regenerate to use/)).toBeOnTheScreen();
     });
 
+    test('holding a stepper button repeats it up to the limit', async () => {
+        await pressButton('Generate WOD');
+        await fireEventAsync(getButton('Decrease length'), 'longPress');
+        for (let index = 0; index < 10; index += 1) await advanceTime(100);
+
+        expect(screen.getByText('5 min')).toBeOnTheScreen();
+    });
+
     test('edits to a generated workout can be continued', async () => {
         await pressButton('Generate WOD');
         await pressButton('Generate workout');

@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import describeRequestCaveat from '../../../domain/coach/describeRequestCaveat';
 import { MAX_COACH_DURATION_MIN, MIN_COACH_DURATION_MIN } from '../../../domain/limits';
 import { FORMAT_LABELS } from '../../../domain/workouts/constants';
+import formatEquipment from '../../../domain/workouts/formatEquipment';
 import layout from '../../theme/layout';
 import Chip from '../common/Chip';
 import ChoiceChips from '../common/ChoiceChips';
+import createRange from '../common/createRange';
 import Notice from '../common/Notice';
 import SectionHeading from '../common/SectionHeading';
-import Stepper, { createRange } from '../common/Stepper';
+import Stepper from '../common/Stepper';
 import TextButton from '../common/TextButton';
-import EquipmentSheet, { formatEquipment } from './EquipmentSheet';
+import EquipmentSheet from './EquipmentSheet';
 
 const EMPHASIS_LABELS = { cardio: 'Cardio', heavy: 'Heavy', bodyweight: 'Bodyweight' };
 const MINUTE_STEPS = createRange(MIN_COACH_DURATION_MIN, MAX_COACH_DURATION_MIN);

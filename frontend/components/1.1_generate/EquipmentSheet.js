@@ -2,13 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { EQUIPMENT } from '../../../domain/workouts/constants';
+import formatEquipment from '../../../domain/workouts/formatEquipment';
 import toggleEquipment from '../../../domain/workouts/toggleEquipment';
 import layout from '../../theme/layout';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import Sheet from '../common/Sheet';
-
-export const formatEquipment = (item) => item[0].toUpperCase() + item.slice(1);
 
 export default function EquipmentSheet({ equipment, onChange, onClose }) {
     return (

@@ -8,9 +8,10 @@ import {
 import formatCount from '../../../domain/text/formatCount';
 import useNow from '../../hooks/useNow';
 import { useDraftStore } from '../../stores/persistence/persistedStores';
+import createRange from '../common/createRange';
 import SectionHeading from '../common/SectionHeading';
 import SettingRow from '../common/SettingRow';
-import Stepper, { createRange } from '../common/Stepper';
+import Stepper from '../common/Stepper';
 
 const DEADLINE_STEPS = [
     1,

@@ -7,8 +7,9 @@ import countTotalReps from '../../../domain/workouts/countTotalReps';
 import { describeRepCounting } from '../../../domain/workouts/describeWorkout';
 import getRoundLines from '../../../domain/workouts/getRoundLines';
 import ChoiceChips from '../common/ChoiceChips';
+import createRange from '../common/createRange';
 import FieldMessage from '../common/FieldMessage';
-import Stepper, { createRange } from '../common/Stepper';
+import Stepper from '../common/Stepper';
 import FigureField from './FigureField';
 import StopPicker from './StopPicker';
 

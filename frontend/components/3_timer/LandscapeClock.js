@@ -33,7 +33,9 @@ export default function LandscapeClock({ attempt, isPaused, controls, area }) {
     const { scale } = area;
     const movements = lines
         .map((line) => describeLine(attempt.workout, line, loadUnit))
-        .join(' · ');
+        .join(' · ')
+        // Keeps a number on the same line as its unit or movement.
+        .replace(/(\d) /g, '$1\u00a0');
     const hasDone = attempt.workout.format === FOR_TIME;
     const buttonsWidth = hasDone ? Math.max(area.width * 0.34, 210 * scale) : 124 * scale;
     const { footerHeight, fontSize } = measureFooter(movements, area, buttonsWidth);

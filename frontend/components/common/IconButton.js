@@ -3,13 +3,19 @@ import layout from '../../theme/layout';
 import { colors, sizes } from '../../theme/tokens';
 import Touchable from './Touchable';
 
-export default function IconButton({ icon: Icon, label, color = 'text', disabled, onPress }) {
+export default function IconButton({
+    icon: Icon,
+    label,
+    color = 'text',
+    disabled,
+    ...touchableProps
+}) {
     return (
         <Touchable
             aria-label={label}
             disabled={disabled}
-            onPress={onPress}
             style={[styles.button, layout.centered, disabled && styles.disabled]}
+            {...touchableProps}
         >
             <Icon size={22} color={colors[color]} />
         </Touchable>

@@ -1,13 +1,38 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-/** Returns the integers from `first` to `last`, inclusive. */
-export const createRange = (first, last) =>
-    Array.from({ length: last - first + 1 }, (_, index) => first + index);
+const REPEAT_INTERVAL_MS = 90;
+
+/** An IconButton that repeats `onPress` while it is held. */
+function StepButton({ disabled, onPress, ...buttonProps }) {
+    const [isHeld, setIsHeld] = useState(false);
+    // A disabled control reports no release.
+    if (isHeld && disabled) setIsHeld(false);
+
+    const repeatPress = useEffectEvent(() => {
+        if (!disabled) onPress();
+    });
+    useEffect(() => {
+        if (!isHeld) return undefined;
+        const interval = setInterval(repeatPress, REPEAT_INTERVAL_MS);
+        return () => clearInterval(interval);
+    }, [isHeld]);
+
+    return (
+        <IconButton
+            disabled={disabled}
+            onPress={onPress}
+            onLongPress={() => setIsHeld(true)}
+            onPressOut={() => setIsHeld(false)}
+            {...buttonProps}
+        />
+    );
+}
 
 /** Moves `value` through the ascending `steps`. */
 export default function Stepper({ label, steps, value, formatValue = String, onChange, style }) {
@@ -15,7 +40,7 @@ export default function Stepper({ label, steps, value, formatValue = String, onC
     const nextValue = steps.find((step) => step > value);
     return (
         <View style={[styles.stepper, style]}>
-            <IconButton
+            <StepButton
                 icon={Minus}
                 label={`Decrease ${label}`}
                 disabled={previousValue === undefined}
@@ -24,7 +49,7 @@ export default function Stepper({ label, steps, value, formatValue = String, onC
             <AppText variant="label" align="center" aria-live="polite" style={styles.value}>
                 {formatValue(value)}
             </AppText>
-            <IconButton
+            <StepButton
                 icon={Plus}
                 label={`Increase ${label}`}
                 disabled={nextValue === undefined}

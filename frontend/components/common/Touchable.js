@@ -4,9 +4,15 @@ import { Platform, StyleSheet } from 'react-native';
 import ReducedMotionContext from '../../theme/ReducedMotionContext';
 
 /** The base of every control: it shrinks on press, or dims under reduced motion. */
-export default function Touchable({ role = 'button', style, ...pressableProps }) {
+export default function Touchable({ role = 'button', style, onPressOut, ...pressableProps }) {
     const isMotionReduced = useContext(ReducedMotionContext);
     const [isDimmed, setIsDimmed] = useState(false);
+
+    function handlePressOut() {
+        setIsDimmed(false);
+        onPressOut?.();
+    }
+
     return (
         <Bounceable
             role={role}
@@ -15,7 +21,7 @@ export default function Touchable({ role = 'button', style, ...pressableProps })
             bounceVelocityOut={0}
             useNativeDriver={Platform.OS !== 'web'}
             onPressIn={() => setIsDimmed(isMotionReduced)}
-            onPressOut={() => setIsDimmed(false)}
+            onPressOut={handlePressOut}
             style={[style, isDimmed && styles.dimmed]}
             {...pressableProps}
         />

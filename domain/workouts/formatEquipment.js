@@ -1,0 +1,3 @@
+export default function formatEquipment(item) {
+    return item[0].toUpperCase() + item.slice(1);
+}
