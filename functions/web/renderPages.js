@@ -59,6 +59,7 @@ export function renderDuelPage(manifest, { board, origin, now }) {
                     board={board}
                     now={now}
                     homeLink={createLink('/')}
+                    deferredWrapper="noscript"
                     leaderboardLink={createLink(`${link}/leaderboard`)}
                 />
             }

@@ -87,7 +87,7 @@ test('the app takes over the page with no blank frame and no jump', async ({ pag
     const duel = await createTestDuel({ entries: buildRivalEntries(2) });
     const releaseScripts = await holdRequests(page, APP_SCRIPTS);
     await page.goto(duel.path, { waitUntil: 'commit' });
-    await expect(findButton(page, 'Join this duel')).toBeVisible();
+    await expect(findByTestId(page, 'ranking-row')).toHaveCount(2);
     const layouts = await recordLayouts(page);
 
     releaseScripts();
@@ -96,6 +96,17 @@ test('the app takes over the page with no blank frame and no jump', async ({ pag
     expect(await layouts.evaluate((distinctLayouts) => [...distinctLayouts])).toEqual([
         expect.stringContaining('Kettlebell swings'),
     ]);
+});
+
+test('T6: a name with markup stays text when the page adds its leaderboard', async ({ page }) => {
+    const name = '</noscript><b>Jo';
+    const duel = await createTestDuel({
+        entries: [{ athlete: buildRival(name), result: createAmrapResult(6, 12) }],
+    });
+    await holdRequests(page, APP_SCRIPTS);
+    await page.goto(duel.path, { waitUntil: 'commit' });
+    await expect(findByTestId(page, 'ranking-row')).toContainText(name);
+    await expect(page.locator('b')).toHaveCount(0);
 });
 
 test('the takeover keeps the scroll position', async ({ page }) => {

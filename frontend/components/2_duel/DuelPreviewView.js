@@ -1,6 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Swords from 'lucide-react-native/icons/swords';
-import { StyleSheet, View } from 'react-native';
+import { Fragment } from 'react';
+import { View } from 'react-native';
 import { PREVIEW_ROW_COUNT } from '../../../domain/duels/board';
 import describeChallenge from '../../../domain/duels/describeChallenge';
 import { getEffectiveStatus, isDuelActive } from '../../../domain/duels/duelStatus';
@@ -14,7 +15,7 @@ import SectionHeading from '../common/SectionHeading';
 import Tag from '../common/Tag';
 import TextButton from '../common/TextButton';
 import WorkoutCard from '../common/WorkoutCard';
-import { BELOW_WORKOUT_ID, JOIN_BUTTON_ID, PREVIEW_SCROLL_ID } from './prerenderIds';
+import { JOIN_BUTTON_ID, PREVIEW_SCROLL_ID } from './prerenderIds';
 import RankingRow from './RankingRow';
 
 function PreviewActions({ duel, now, joinButton, homeLink }) {
@@ -40,6 +41,7 @@ function PreviewActions({ duel, now, joinButton, homeLink }) {
 /**
  * The public preview, rendered by the app and by the server. `joinButton`, `homeLink` and
  * `leaderboardLink` are props for those controls: `onPress` in the app, `href` on the server.
+ * `deferredWrapper` encloses the part that the server leaves out of the first frame.
  */
 export default function DuelPreviewView({
     board,
@@ -49,6 +51,7 @@ export default function DuelPreviewView({
     homeLink,
     leaderboardLink,
     notices,
+    deferredWrapper: Deferred = Fragment,
 }) {
     const { duel, scoreCount } = board;
     const { statusLabel, headline, summary } = describeChallenge(board, now);
@@ -75,7 +78,7 @@ export default function DuelPreviewView({
             scrollId={PREVIEW_SCROLL_ID}
         >
             <WorkoutCard workout={duel.workout} loadUnit={loadUnit} />
-            <View id={BELOW_WORKOUT_ID} style={styles.belowWorkout}>
+            <Deferred>
                 <SectionHeading title="Leaderboard">
                     {scoreCount > topRows.length && (
                         <TextButton label={`See all ${scoreCount}`} {...leaderboardLink} />
@@ -95,11 +98,7 @@ export default function DuelPreviewView({
                     </Card>
                 )}
                 <TextButton label="Go to Chalkoff" {...homeLink} />
-            </View>
+            </Deferred>
         </HeroLayout>
     );
 }
-
-const styles = StyleSheet.create({
-    belowWorkout: { gap: 12 },
-});

@@ -3,4 +3,3 @@ export const PAGE_ID = 'prerendered-page';
 export const BOARD_DATA_ID = 'prerendered-board';
 export const JOIN_BUTTON_ID = 'join-button';
 export const PREVIEW_SCROLL_ID = 'preview-scroll';
-export const BELOW_WORKOUT_ID = 'below-workout';
