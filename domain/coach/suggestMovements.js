@@ -30,7 +30,6 @@ export default function suggestMovements(text, limit = DEFAULT_LIMIT) {
     const matches = new Set(matchers.flatMap((matcher) => SEARCH_INDEX.filter(matcher)));
     return [...matches].slice(0, limit).map(({ movement }) => ({
         name: movement.name,
-
         loads: getLoadPair(movement.standardKg),
     }));
 }

@@ -43,13 +43,20 @@ export function getDisplayLoads({ loadKg, altLoadKg }, authorUnit, displayUnit) 
     return loadsKg.map((value) => getConventionalLoad(value, authorUnit, displayUnit));
 }
 
-/** Returns the loads of `line`, typed in `typedUnit`, as the figures that gyms use in `unit`. */
-export function roundLoadsToUnit(line, typedUnit, unit) {
-    if (typedUnit === unit || !line.loadKg) {
-        return { loadKg: line.loadKg, altLoadKg: line.altLoadKg };
-    }
-    const [loadKg, altLoadKg = null] = getDisplayLoads(line, typedUnit, unit).map((load) =>
-        unit === 'lb' ? load * KG_PER_LB : load,
+/**
+ * Returns the loads of `line`, typed in `typedUnit`, as the figures that gyms use in `unit`. They
+ * stay exact if readers of `typedUnit` would otherwise see a figure that was not typed.
+ */
+export function roundLoadsToUnit({ loadKg, altLoadKg }, typedUnit, unit) {
+    const exactLoads = { loadKg, altLoadKg };
+    if (typedUnit === unit || !loadKg) return exactLoads;
+
+    const [roundedKg, roundedAltKg = null] = getDisplayLoads(exactLoads, typedUnit, unit).map(
+        (load) => (unit === 'lb' ? load * KG_PER_LB : load),
     );
-    return { loadKg, altLoadKg };
+    const roundedLoads = { loadKg: roundedKg, altLoadKg: roundedAltKg };
+    const typedText = getDisplayLoads(exactLoads, typedUnit, typedUnit).join();
+    return getDisplayLoads(roundedLoads, unit, typedUnit).join() === typedText
+        ? roundedLoads
+        : exactLoads;
 }

@@ -16,6 +16,7 @@ import IconButton from '../common/IconButton';
 import Input from '../common/Input';
 import MovementSuggestions from './MovementSuggestions';
 import UnitPicker from './UnitPicker';
+import useUnitReset from './useUnitReset';
 
 function Cell({ label, flex = 1, children }) {
     return (
@@ -47,6 +48,7 @@ export default function MovementFields({ form, index, lineCount, loadUnit, onMov
     const altLoad = useLineField(control, index, 'altLoad');
     // Hiding on blur would remove a suggestion before its tap completes.
     const [showsSuggestions, setShowsSuggestions] = useState(false);
+    useUnitReset(name.field.value, () => unit.field.onChange(null));
     const lineUnit = getLineUnit({
         name: name.field.value,
         amount: amount.field.value,
@@ -62,6 +64,7 @@ export default function MovementFields({ form, index, lineCount, loadUnit, onMov
 
     function applySuggestion(suggestion) {
         name.field.onChange(suggestion.name);
+        if (amount.field.value === '') unit.field.onChange(null);
         if (suggestion.loads && load.field.value === '') {
             load.field.onChange(String(suggestion.loads[loadUnit][0]));
             altLoad.field.onChange(String(suggestion.loads[loadUnit][1]));

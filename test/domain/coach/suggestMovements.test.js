@@ -23,7 +23,7 @@ test('a lift comes with its standard loads in both units', () => {
     ]);
 });
 
-test('a run comes in metres, without loads', () => {
+test('a run comes with no loads, without loads', () => {
     expect(suggestMovements('run', 1)).toEqual([{ name: 'Run', loads: null }]);
 });
 

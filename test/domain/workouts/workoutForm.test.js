@@ -8,6 +8,7 @@ import {
     switchLoadUnit,
     toWorkoutFormValues,
 } from '../../../domain/workouts/form/workoutFormValues.js';
+import formatLoad from '../../../domain/workouts/formatLoad.js';
 
 function buildValues(lineFields, fields) {
     const lines = [{ ...EMPTY_LINE, name: 'Thrusters', amount: '10', ...lineFields }];
@@ -56,7 +57,7 @@ test('"95/65 lb" in the load field sets both loads and the unit', () => {
     });
 });
 
-test.each(['400-800-1k', '0.4km-0.8km-1km', '400m-800-1000'])(
+test.each(['400-800-1k', '0.4km-0.8km-1km', '400m-800-1000', '0,4-0.8-1 km'])(
     '%j is a scheme in metres',
     (text) => {
         expect(parseLineAmount(text, 'reps')).toMatchObject({
@@ -73,6 +74,9 @@ test.each([
     ['Row', '500', null, 'm'],
     ['Row', '500', 'cal', 'cal'],
     ['Run', '30 s', null, 'sec'],
+    ['Row', '100-200-300', null, 'm'],
+    ['Calorie row', '150', null, 'cal'],
+    ['100 m sprint', '4', null, 'reps'],
     ['Juggling', '10', null, 'reps'],
 ])('%s %s with the chosen unit %s is measured in %s', (name, amount, unit, expectedUnit) => {
     expect(workoutFormSchema.parse(buildValues({ name, amount, unit })).lines[0].unit).toBe(
@@ -87,12 +91,14 @@ test('a blank last line is left out', () => {
     ).toHaveLength(1);
 });
 
-test('pounds among kilograms become the figure that gyms use', () => {
-    const lines = ['24', '135 lbs'].flatMap((load) => buildValues({ load }).lines);
-    expect(workoutFormSchema.parse(buildValues({}, { lines })).lines).toMatchObject([
-        { loadKg: 24 },
-        { loadKg: 61 },
-    ]);
+test.each([
+    ['135 lbs', 'kg', '61 kg'],
+    ['135 lbs', 'lb', '135 lb'],
+    ['100 lb', 'lb', '100 lb'],
+])('T3: %s among kilograms reads in %s as %s', (typedLoad, displayUnit, expectedText) => {
+    const lines = ['24', typedLoad].flatMap((load) => buildValues({ load }).lines);
+    const workout = workoutFormSchema.parse(buildValues({}, { lines }));
+    expect(formatLoad(workout, workout.lines[1], displayUnit)).toBe(expectedText);
 });
 
 test.each(['7.5', ' 7,5 ', '7:30', '7.5 min'])('a length of %j is 450 seconds', (duration) => {
