@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 import { createDuel } from '../../backend/callables';
 import hashText from '../../domain/text/hashText';
+import { selectDuelSettings } from '../stores/duelSettings';
 import { useDraftStore } from '../stores/persistence/persistedStores';
 import { isCurrentAccount, useProfile } from '../stores/sessionStore';
 import { showToast } from '../stores/toastStore';
@@ -13,10 +14,10 @@ export default function useCreateDuel(draftKey) {
     const profile = useProfile();
     return useAsyncAction(async (workout) => {
         useDraftStore.setState(({ requestNonce }) => ({ requestNonce: requestNonce ?? nanoid() }));
-        const { requestNonce, duelSettings } = useDraftStore.getState();
-        const request = { workout, ...duelSettings };
+        const drafts = useDraftStore.getState();
+        const request = { workout, ...selectDuelSettings(drafts, draftKey) };
         // A retry after a lost response has the same id, unless the request was edited in between.
-        const requestId = hashText(requestNonce + JSON.stringify(request));
+        const requestId = hashText(drafts.requestNonce + JSON.stringify(request));
 
         const { shareCode } = await createDuel({ ...request, requestId });
         if (!isCurrentAccount(profile.id)) return;

@@ -20,18 +20,17 @@ export async function confirmDraftReplacement() {
     return (await chooseDraftAction([REPLACE_CHOICE])) === 'replace';
 }
 
-/** Returns a function that opens a copy of a workout in the editor, with `duelSettings` changed. */
+/** Returns a function that opens a copy of a workout in the editor, with optional `duelSettings`. */
 export default function useOpenInEditor() {
     const navigation = useNavigation();
     return async (workout, { loadUnit = workout.loadUnit, duelSettings } = {}) => {
         const action = await chooseDraftAction([CONTINUE_CHOICE, REPLACE_CHOICE]);
         if (action === 'replace') {
             const values = switchLoadUnit(toWorkoutFormValues(workout), loadUnit);
-            useDraftStore.setState((state) => ({
-                editorDraft: { id: nanoid(), values, isEdited: false },
-                duelSettings: { ...state.duelSettings, ...duelSettings },
+            useDraftStore.setState({
+                editorDraft: { id: nanoid(), values, isEdited: false, duelSettings },
                 requestNonce: null,
-            }));
+            });
         }
         if (action) navigation.navigate('WorkoutEditor', undefined, { pop: true });
     };

@@ -58,7 +58,7 @@ export default function useScoreContext(shareCode) {
         workout: attempt?.workout ?? boardState.board?.duel.workout,
         previousScore,
         // An edit made before the posted note and splits have loaded would erase them.
-        isAwaitingDetails: !attempt && Boolean(postedScore) && postedDetails === undefined,
+        isAwaitingDetails: !attempt && Boolean(isPostedCurrent) && postedDetails === undefined,
         initialScore: clockScore ?? previousScore ?? BLANK_SCORE,
     };
 }

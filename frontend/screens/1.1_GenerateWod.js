@@ -55,7 +55,7 @@ export default function GenerateWod() {
                             <WorkoutCard workout={workout} loadUnit={loadUnit} />
                         </View>
                         <WorkoutEstimate workout={workout} />
-                        <DuelSettings />
+                        <DuelSettings draftKey="generatedWorkout" />
                     </>
                 )}
             </ScrollBody>

@@ -28,7 +28,9 @@ function EditorForm({ draftId, navigation }) {
     );
     const form = useForm({ resolver: zodResolver(workoutFormSchema), defaultValues });
     useFormDraft(form, (values) =>
-        useDraftStore.setState({ editorDraft: { id: draftId, values, isEdited: true } }),
+        useDraftStore.setState(({ editorDraft }) => ({
+            editorDraft: { ...editorDraft, id: draftId, values, isEdited: true },
+        })),
     );
     const creation = useCreateDuel('editorDraft');
     const linesError = form.formState.errors.lines;
@@ -77,7 +79,7 @@ function EditorForm({ draftId, navigation }) {
                 placeholder="Box height, vest, what counts as a rep"
                 multiline
             />
-            <DuelSettings />
+            <DuelSettings draftKey="editorDraft" />
         </FormScreen>
     );
 }

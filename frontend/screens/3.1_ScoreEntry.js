@@ -14,5 +14,6 @@ export default function ScoreEntry({ route }) {
         return <DuelPlaceholder shareCode={shareCode} boardState={boardState} title="Your score" />;
     }
 
-    return <ScoreForm context={context} />;
+    // A score that is edited in another tab or on another device must reach the form.
+    return <ScoreForm key={ownRow?.score?.submissionId} context={context} />;
 }

@@ -6,10 +6,8 @@ const useNetworkStore = create(() => ({ isOnline: true, type: null }));
 
 export const useIsOnline = () => useNetworkStore((state) => state.isOnline);
 
-const toStoreState = ({ isConnected, type }) => ({ isOnline: isConnected !== false, type });
-
-function applyNetworkState(networkState) {
-    const { isOnline, type } = toStoreState(networkState);
+function applyNetworkState({ isConnected, type }) {
+    const isOnline = isConnected !== false;
     const previous = useNetworkStore.getState();
     const hasNewConnection =
         !previous.isOnline || (previous.type !== null && previous.type !== type);
@@ -24,10 +22,10 @@ export async function refreshNetworkState() {
     applyNetworkState(await getNetworkStateAsync());
 }
 
-/** Like refreshNetworkState, but restarts Firestore's connection whatever the state is. */
+/** Like refreshNetworkState, but restarts Firestore's connection even on an unchanged network. */
 export async function retryConnection() {
-    restartNetwork();
-    useNetworkStore.setState(toStoreState(await getNetworkStateAsync()));
+    await refreshNetworkState();
+    if (useNetworkStore.getState().isOnline) restartNetwork();
 }
 
 export function watchNetwork() {

@@ -1,5 +1,6 @@
 import signOut from '../../backend/auth/signOut';
 import { clearPushToken } from '../../backend/data';
+import { useProfileStore } from './persistence/persistedStores';
 import { useSessionStore } from './sessionStore';
 
 const UNREGISTER_TIMEOUT_MS = 2000;
@@ -12,6 +13,10 @@ export default async function signOutDevice() {
             setTimeout(resolve, UNREGISTER_TIMEOUT_MS);
             clearPushToken(profileId, pushToken).then(resolve, resolve);
         });
+        // The next sign-in saves its token only if it differs from the saved profile's.
+        useProfileStore.setState(({ profile }) => ({
+            profile: profile && { ...profile, pushToken: null },
+        }));
     }
     await signOut();
 }

@@ -6,6 +6,8 @@ import { findRow } from '../../domain/duels/board';
 import useSubscription from '../hooks/useSubscription';
 import { useCachedDuel } from '../stores/duelCacheStore';
 
+const NO_DETAILS = { ownDetails: null, paceRival: null };
+
 function listSourceScores(board, profileId) {
     const rows = [findRow(board, profileId), ...listRivalCandidates(board?.rows ?? [], profileId)];
     return rows.map((row) => row?.score).filter(Boolean);
@@ -35,7 +37,7 @@ export default function useBoardDetails(board, profileId) {
 
     return useMemo(() => {
         if (!board) return null;
-        if (!hasScores) return { ownDetails: null, paceRival: null };
+        if (!hasScores) return NO_DETAILS;
         if (isCached) return {};
         if (!scoreDetails) return null;
         return {

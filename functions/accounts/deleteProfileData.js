@@ -21,8 +21,8 @@ async function deleteProfile(profileRef) {
 
     const collectionRefs = await profileRef.listCollections();
     await Promise.all(collectionRefs.map(deleteDocuments));
-    // The precondition fails if a quota slot was added meanwhile, or if a parallel run has
-    // already released the name, which someone else may now hold.
+    // The precondition fails if a parallel run has already released the name, which someone
+    // else may now hold.
     await database
         .batch()
         .delete(getNameRef(snapshot.get('displayName')))

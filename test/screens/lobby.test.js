@@ -3,7 +3,7 @@ import { writeHeartbeat } from '../../backend/data';
 import { START_DELAY_MS } from '../../domain/live/lobby';
 import { SECOND_MS } from '../../domain/time/units';
 import { getHeading, pressButton } from './support/app';
-import { buildLobbyFields, updateDuel, updateServer } from './support/fakeBackend';
+import { buildLobbyFields, PROFILE, updateDuel, updateServer } from './support/fakeBackend';
 import { advanceTime, suspendApp } from './support/fakeDevice';
 import { getClockDigits, openJoinedDuel, openLobbyAsHost, startClock } from './support/scenarios';
 
@@ -12,12 +12,12 @@ const REFRESH_MS = 2 * SECOND_MS;
 
 const receiveDuelUpdate = (fields) => act(async () => updateDuel(fields));
 
-function receiveHeartbeat(profileId) {
+function receiveHeartbeat(profileId, disconnectedIds = []) {
     const heartbeat = {
         profileId,
         sessionId: 'session',
         heartbeatAt: Date.now(),
-        disconnectedIds: [],
+        disconnectedIds,
     };
     return act(async () => updateServer({ heartbeats: [heartbeat] }));
 }
@@ -75,4 +75,12 @@ test('a host who returns from the background reports no connected guest as disco
     await advanceTime(REFRESH_MS);
 
     expect(writeHeartbeat).toHaveBeenLastCalledWith(expect.anything(), []);
+});
+
+test('a host in the background keeps reporting a disconnected guest', async () => {
+    await openLobbyAsHost();
+    await receiveHeartbeat(PROFILE.id, ['guest']);
+    await suspendApp(SECOND_MS);
+
+    expect(writeHeartbeat).toHaveBeenLastCalledWith(expect.anything(), ['guest']);
 });

@@ -220,6 +220,24 @@ describe('creating a duel', () => {
         expect(screen.getByText('5 min')).toBeOnTheScreen();
     });
 
+    test('releasing a stepper button stops it', async () => {
+        await pressButton('Generate WOD');
+        await fireEventAsync(getButton('Increase length'), 'longPress');
+        await fireEventAsync(getButton('Increase length'), 'pressOut');
+        await advanceTime(1000);
+
+        expect(screen.getByText('13 min')).toBeOnTheScreen();
+    });
+
+    test('replacing a movement also replaces its unit', async () => {
+        await pressButton('Generate WOD');
+        await pressButton('Generate workout');
+        await pressButton('Edit');
+        await fillFields({ 'Movement 2 name': 'Run' });
+
+        expect(getButton('Movement 2 unit: m')).toBeOnTheScreen();
+    });
+
     test('edits to a generated workout can be continued', async () => {
         await pressButton('Generate WOD');
         await pressButton('Generate workout');

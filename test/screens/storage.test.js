@@ -4,13 +4,14 @@ import { createRef, useImperativeHandle } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import watchProfileId from '../../backend/auth/watchProfileId';
 import { createDuel } from '../../backend/callables';
-import { deliverScore, isProfileDeleted } from '../../backend/data';
+import { deliverScore, isProfileDeleted, watchScoreDetails } from '../../backend/data';
+import { createAmrapResult } from '../../domain/scores/scoreResult';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 import {
     useClockCheckpointStore,
     useSeenStore,
 } from '../../frontend/stores/persistence/persistedStores';
-import { buildAmrapWorkout } from '../support/fixtures';
+import { buildAmrapWorkout, buildScore } from '../support/fixtures';
 import storageVersion1 from './fixtures/storageVersion1.json';
 import {
     DUEL_LINK,
@@ -256,4 +257,42 @@ test('a profile that only the listener reports as missing erases nothing', async
     await advanceTime(SECOND_MS);
 
     expect(getClockDigits()).toBe('11:59');
+});
+
+describe('a saved note', () => {
+    const postScore = (submissionId, note) =>
+        updateServer({
+            scores: [
+                buildScore({
+                    profileId: PROFILE.id,
+                    result: createAmrapResult(7, 0),
+                    submissionId,
+                }),
+            ],
+            scoreDetails: [{ profileId: PROFILE.id, note, splitsSec: [] }],
+        });
+
+    beforeEach(async () => {
+        postScore('first', 'Heavy bell');
+        await openJoinedDuel();
+        await advanceTime(SECOND_MS);
+        await terminateApp();
+        watchScoreDetails.mockClear();
+    });
+
+    test('is not downloaded again while its score is unchanged', async () => {
+        await launchApp({ url: `${DUEL_LINK}/score` });
+        await advanceTime(SECOND_MS);
+
+        expect(screen.getByLabelText('Note')).toHaveDisplayValue('Heavy bell');
+        expect(watchScoreDetails).not.toHaveBeenCalled();
+    });
+
+    test('is replaced by the note of a newer submission', async () => {
+        postScore('second', 'Light bell');
+        await launchApp({ url: `${DUEL_LINK}/score` });
+        await advanceTime(SECOND_MS);
+
+        expect(screen.getByLabelText('Note')).toHaveDisplayValue('Light bell');
+    });
 });

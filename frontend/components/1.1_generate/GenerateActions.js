@@ -15,6 +15,8 @@ export default function GenerateActions({ request, workout, loadUnit, generation
     const isOnline = useIsOnline();
     const openInEditor = useOpenInEditor();
     const creation = useCreateDuel('generatedWorkout');
+    const isOutdated =
+        workout && (workout.emphasis !== request.emphasis || !matchesRequest(workout, request));
     const onlineLabel = workout ? 'Regenerate' : 'Generate workout';
     const generateButton = {
         label: isOnline ? onlineLabel : 'Needs connection',
@@ -26,7 +28,7 @@ export default function GenerateActions({ request, workout, loadUnit, generation
     return (
         <ActionBar>
             <Notice tone="danger" message={generation.errorMessage ?? creation.errorMessage} />
-            {workout && !generation.isBusy && !matchesRequest(workout, request) && (
+            {isOutdated && !generation.isBusy && (
                 <Notice message="Regenerate to use your new settings." />
             )}
             {workout ? (

@@ -7,6 +7,7 @@ import {
 } from '../../../domain/limits';
 import formatCount from '../../../domain/text/formatCount';
 import useNow from '../../hooks/useNow';
+import { selectDuelSettings, updateDuelSettings } from '../../stores/duelSettings';
 import { useDraftStore } from '../../stores/persistence/persistedStores';
 import createRange from '../common/createRange';
 import SectionHeading from '../common/SectionHeading';
@@ -35,14 +36,11 @@ const ATHLETE_STEPS = [
 const formatHours = (hours) =>
     hours < 24 ? formatCount(hours, 'hour') : formatCount(hours / 24, 'day');
 
-function updateSettings(changes) {
-    useDraftStore.setState(({ duelSettings }) => ({
-        duelSettings: { ...duelSettings, ...changes },
-    }));
-}
-
-export default function DuelSettings() {
-    const { deadlineHours, expectedAthletes } = useDraftStore((state) => state.duelSettings);
+export default function DuelSettings({ draftKey }) {
+    const { deadlineHours, expectedAthletes } = useDraftStore((state) =>
+        selectDuelSettings(state, draftKey),
+    );
+    const updateSettings = (changes) => updateDuelSettings(draftKey, changes);
     const now = useNow();
     return (
         <>

@@ -16,14 +16,9 @@ import Button from '../common/Button';
 
 const SECONDARY_BUTTON = { tone: 'tonal', style: layout.fill };
 
-function NextStepButton({ duel, ownRow }) {
-    const { shareCode } = duel;
-    const enterLobby = useEnterLobby(shareCode);
+function NextStepButton({ shareCode, ownRow }) {
     const attempt = useAttempt(shareCode);
     const undeliveredEntry = useUndeliveredEntry(shareCode);
-    if (ownRow && duel.status === 'live' && duel.liveStartAt === null) {
-        return <Button label="Enter lobby" tone="go" style={layout.fill} onPress={enterLobby} />;
-    }
     if (attempt) return <ResumeButton {...SECONDARY_BUTTON} attempt={attempt} />;
     if (ownRow?.score || undeliveredEntry) {
         return (
@@ -43,20 +38,25 @@ function NextStepButton({ duel, ownRow }) {
     );
 }
 
-export default function LeaderboardActions({ board, ownRow }) {
+function GroupButton({ duel, ownRow }) {
     const { linkOrigin } = useServices();
+    const enterLobby = useEnterLobby(duel.shareCode);
+    if (ownRow && duel.status === 'live' && duel.liveStartAt === null) {
+        return <Button label="Enter lobby" tone="go" style={layout.fill} onPress={enterLobby} />;
+    }
+    const shareInvitation = () => shareMessage(buildInviteMessage(duel, linkOrigin));
+    return <Button label="Invite friends" style={layout.fill} onPress={shareInvitation} />;
+}
+
+export default function LeaderboardActions({ board, ownRow }) {
     const now = useNow();
     const { duel } = board;
     return (
         <ActionBar>
             {isDuelActive(duel, now) ? (
                 <View style={layout.buttonRow}>
-                    <NextStepButton duel={duel} ownRow={ownRow} />
-                    <Button
-                        label="Invite friends"
-                        style={layout.fill}
-                        onPress={() => shareMessage(buildInviteMessage(duel, linkOrigin))}
-                    />
+                    <NextStepButton shareCode={duel.shareCode} ownRow={ownRow} />
+                    <GroupButton duel={duel} ownRow={ownRow} />
                 </View>
             ) : (
                 <ResultActions board={board} />

@@ -1,6 +1,10 @@
 import { View } from 'react-native';
 import buildResultMessage from '../../../domain/duels/buildResultMessage';
-import { MAX_PARTICIPANT_COUNT, MIN_EXPECTED_ATHLETES } from '../../../domain/limits';
+import {
+    DEFAULT_DEADLINE_HOURS,
+    MAX_PARTICIPANT_COUNT,
+    MIN_EXPECTED_ATHLETES,
+} from '../../../domain/limits';
 import useOpenInEditor from '../../hooks/useOpenInEditor';
 import useServices from '../../hooks/useServices';
 import shareMessage from '../../platform/shareMessage';
@@ -15,6 +19,7 @@ export default function ResultActions({ board }) {
     const openInEditor = useOpenInEditor();
     // A rematch must not close before the same number of athletes has scored.
     const duelSettings = {
+        deadlineHours: DEFAULT_DEADLINE_HOURS,
         expectedAthletes: Math.min(
             Math.max(board.scoreCount, MIN_EXPECTED_ATHLETES),
             MAX_PARTICIPANT_COUNT,

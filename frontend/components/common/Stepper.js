@@ -19,6 +19,7 @@ function StepButton({ disabled, onPress, ...buttonProps }) {
     });
     useEffect(() => {
         if (!isHeld) return undefined;
+        repeatPress();
         const interval = setInterval(repeatPress, REPEAT_INTERVAL_MS);
         return () => clearInterval(interval);
     }, [isHeld]);

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { leaveLobby, watchHeartbeats, writeHeartbeat, writePresence } from '../../../backend/data';
 import {
     findDisconnectedIds,
+    getReportedIds,
     HEARTBEAT_INTERVAL_MS,
     isHeartbeatStale,
     listMembers,
@@ -34,7 +35,9 @@ export default function useLobbyPresence({ board, session, profileId, isReady })
         heartbeats && !isOffline && !isDataStale
             ? findDisconnectedIds(heartbeats, now).filter((id) => id !== profileId)
             : null;
-    const reportedIdsJson = JSON.stringify((isHost && disconnectedIds) || []);
+    // A host that cannot judge the heartbeats repeats its last report.
+    const reportedIds = disconnectedIds ?? getReportedIds(hostHeartbeat, sessionId);
+    const reportedIdsJson = JSON.stringify(isHost ? reportedIds : []);
 
     useEffect(() => {
         if (!isWaiting) return undefined;

@@ -91,7 +91,9 @@ function mockWatchers() {
     mockWatcher(data.watchDuels, ({ duel }) => (duel ? [duel] : []));
     mockWatcher(data.watchParticipants, ({ participants }) => participants);
     mockWatcher(data.watchScores, ({ scores }) => scores);
-    mockWatcher(data.watchScoreDetails, ({ scoreDetails }) => scoreDetails);
+    mockWatcher(data.watchScoreDetails, ({ scoreDetails }, { profileIds }) =>
+        scoreDetails.filter(({ profileId }) => profileIds?.includes(profileId) ?? true),
+    );
     mockWatcher(data.watchPresence, ({ presence }) => presence);
     mockWatcher(
         data.watchHeartbeat,
