@@ -12,7 +12,7 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const BASE_CSS = `html,body{height:100%;margin:0}body{display:flex;flex-direction:column;overflow:hidden}
 main{position:relative;flex:1}#root,#${PAGE_ID}{position:absolute;inset:0;display:flex}
 #${PAGE_ID}+#root{visibility:hidden}
-#${PAGE_ID} noscript{display:contents}
+@media(scripting:none){#${PAGE_ID} noscript{display:contents}}
 body>noscript{padding:8px;text-align:center;font:14px system-ui;color:${colors.warning};background:${colors.warningTint}}`;
 
 /** `content` is a prerendered page, or with `isShell` a placeholder that the app's first render replaces. */

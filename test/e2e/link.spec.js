@@ -109,6 +109,17 @@ test('T6: a name with markup stays text when the page adds its leaderboard', asy
     await expect(page.locator('b')).toHaveCount(0);
 });
 
+test('the first frame shows the workout and Join, and no markup', async ({ page }) => {
+    const duel = await createTestDuel({ entries: buildRivalEntries(2) });
+    await page.addInitScript(() => {
+        window.requestAnimationFrame = () => {};
+    });
+    await page.goto(duel.path);
+    expect(await page.locator('main').innerText()).toMatch(
+        /Kettlebell swings[^<]*1 rep\s+Join this duel/,
+    );
+});
+
 test('the takeover keeps the scroll position', async ({ page }) => {
     const duel = await createTestDuel({ entries: buildRivalEntries(8) });
     const releaseScripts = await holdRequests(page, APP_SCRIPTS);
