@@ -1,6 +1,7 @@
-import { watchActiveShareCodes, watchDuels } from '../../backend/data';
+import { watchActiveShareCodes } from '../../backend/data';
 import { useDuelCacheStore } from '../stores/persistence/persistedStores';
 import useSubscription from './useSubscription';
+import useUncachedDuels from './useUncachedDuels';
 
 /** Returns the athlete's active `duels`, earliest deadline first. */
 export default function useActiveDuels(profileId) {
@@ -8,15 +9,11 @@ export default function useActiveDuels(profileId) {
     const { data: shareCodes, isOffline } = useSubscription(watchActiveShareCodes, { profileId });
 
     // A duel is listed from its own document, without waiting for its board to be downloaded.
-    const isUncached = (shareCode) => !cachedDuels[shareCode];
-    const { data: liveDuels = [] } = useSubscription(
-        watchDuels,
-        shareCodes?.some(isUncached) ? { shareCodes } : null,
-    );
+    const uncachedDuels = useUncachedDuels(shareCodes) ?? [];
 
     const duels = [
         ...Object.values(cachedDuels).map(({ board }) => board.duel),
-        ...liveDuels.filter(({ shareCode }) => isUncached(shareCode)),
+        ...uncachedDuels,
     ].sort((first, second) => first.deadline - second.deadline);
     return { duels, isLoading: duels.length !== activeShareCodes?.length, isOffline };
 }

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { watchActiveShareCodes } from '../../backend/data';
 import useSubscription from '../hooks/useSubscription';
+import useUncachedDuels from '../hooks/useUncachedDuels';
 import { setActiveShareCodes } from '../stores/duelCacheStore';
 import { pruneDeliveredEntries } from '../stores/outboxStore';
-import { useAttemptStore } from '../stores/persistence/persistedStores';
+import { useAttemptStore, useDuelCacheStore } from '../stores/persistence/persistedStores';
 import JoinedDuelSync from './JoinedDuelSync';
 import LiveProgressSync from './LiveProgressSync';
 import useBadgeAnnouncements from './useBadgeAnnouncements';
@@ -25,11 +26,16 @@ export default function AccountSync({ profile }) {
         pruneDeliveredEntries(shareCodes);
     }, [shareCodes]);
 
+    // A new duel's board is downloaded after the duel itself, which is all that Home needs to list it.
+    const cachedDuels = useDuelCacheStore((state) => state.duels);
+    const areDuelsListed = useUncachedDuels(shareCodes) !== undefined;
+    const syncedShareCodes = shareCodes?.filter((code) => areDuelsListed || cachedDuels[code]);
+
     const attempts = useAttemptStore((state) => state.attempts);
     const liveAttempts = Object.values(attempts).filter(({ mode }) => mode === 'live');
     return (
         <>
-            {shareCodes?.map((shareCode) => (
+            {syncedShareCodes?.map((shareCode) => (
                 <JoinedDuelSync key={shareCode} shareCode={shareCode} profileId={profile.id} />
             ))}
             {liveAttempts.map((attempt) => (
